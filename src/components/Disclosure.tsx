@@ -1,0 +1,70 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chevron } from './Chevron';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { SPACE } from './theme';
+
+interface Props {
+  readonly label: string;
+  /** What it is about, for a screen reader that meets many with the same label. */
+  readonly subject?: string;
+  readonly paragraphs: readonly string[];
+  /** Shares the toggle's row. */
+  readonly beside?: ReactNode;
+  readonly testID?: string;
+}
+
+export function Disclosure({
+  label,
+  subject,
+  paragraphs,
+  beside,
+  testID,
+}: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <View>
+      <View style={styles.row}>
+        <Tappable
+          testID={testID}
+          guard="none"
+          aria-expanded={open}
+          aria-label={subject ? `${label}: ${subject}` : label}
+          style={styles.toggle}
+          onPress={() => setOpen(!open)}
+        >
+          <Text preset="strong" colour="accent">
+            {label}
+          </Text>
+          <Chevron towards={open ? 'up' : 'down'} />
+        </Tappable>
+        {beside}
+      </View>
+      {open && (
+        <View style={styles.body}>
+          {paragraphs.map(paragraph => (
+            <Text key={paragraph}>{paragraph}</Text>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    maxWidth: '100%',
+    paddingRight: SPACE.l,
+  },
+  body: { gap: SPACE.s, paddingBottom: SPACE.m },
+});

@@ -1,0 +1,58 @@
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { admitPress, type RepeatGuard } from './repeatedPress';
+import { TARGET } from './theme';
+
+export interface TappableProps extends Omit<
+  PressableProps,
+  'onPress' | 'style' | 'children'
+> {
+  readonly onPress: () => void;
+  readonly guard?: RepeatGuard;
+  readonly style?: StyleProp<ViewStyle>;
+  readonly children?: ReactNode;
+}
+
+/** Every control: large enough for a thumb, visibly pressed, and proof against a double press. */
+export function Tappable({
+  onPress,
+  guard = 'own',
+  role = 'button',
+  style,
+  ...rest
+}: TappableProps): ReactElement {
+  const control = useRef(null);
+  return (
+    <Pressable
+      role={role}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      onPress={({ nativeEvent, timeStamp }) => {
+        if (
+          admitPress(
+            {
+              control,
+              x: nativeEvent.pageX,
+              y: nativeEvent.pageY,
+              time: timeStamp,
+            },
+            guard,
+          )
+        ) {
+          onPress();
+        }
+      }}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { opacity: 0.6 },
+});

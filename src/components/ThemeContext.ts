@@ -1,0 +1,39 @@
+import { createContext, useContext, type Context } from 'react';
+import {
+  StyleSheet,
+  type ImageStyle,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
+import { PALETTES, type Palette } from './theme';
+
+export interface Theme {
+  readonly colours: Palette;
+  /** The user's text size, where the platform does not apply it by itself. */
+  readonly textScale: number;
+}
+
+export const ThemeContext: Context<Theme> = createContext<Theme>({
+  colours: PALETTES.light,
+  textScale: 1,
+});
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
+}
+
+type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
+
+/** Returns a hook whose style sheet is built once for each theme. */
+export function themedStyles<const Sheet extends Styles>(
+  build: (theme: Theme) => Sheet,
+): () => Sheet {
+  const sheets = new WeakMap<Theme, Sheet>();
+  return function useStyles(): Sheet {
+    const theme = useTheme();
+    const sheet =
+      sheets.get(theme) ?? (StyleSheet.create(build(theme)) as Sheet);
+    sheets.set(theme, sheet);
+    return sheet;
+  };
+}

@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+import { COLUMN_WIDTH, SPACE } from './theme';
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  stack: { padding: SPACE.m, gap: SPACE.m },
+});

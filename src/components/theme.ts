@@ -1,0 +1,144 @@
+export interface Palette {
+  readonly ground: string;
+  readonly surface: string;
+  readonly well: string;
+  readonly divider: string;
+  /** The edge of a control, at 3:1 or more against the surface. */
+  readonly outline: string;
+  readonly scrim: string;
+  readonly text: string;
+  readonly muted: string;
+  readonly accent: string;
+  readonly accentSoft: string;
+  readonly onAccent: string;
+  readonly brand: string;
+  readonly onBrand: string;
+  readonly caution: string;
+  readonly cautionSoft: string;
+  readonly danger: string;
+  readonly dangerSoft: string;
+  readonly normal: string;
+  readonly mild: string;
+  readonly moderate: string;
+  readonly severe: string;
+  readonly very_severe: string;
+  /** Patient cards are black on white in both schemes, like the printed ones. */
+  readonly paper: string;
+  readonly ink: string;
+}
+
+export type Colour = keyof Palette;
+export type BandColour =
+  'normal' | 'mild' | 'moderate' | 'severe' | 'very_severe';
+
+export const PALETTES: Readonly<Record<'light' | 'dark', Palette>> = {
+  light: {
+    ground: '#E9EEF1',
+    surface: '#FFFFFF',
+    well: '#F1F4F6',
+    divider: '#D3DBE0',
+    outline: '#748490',
+    scrim: 'rgba(9, 20, 28, 0.6)',
+    text: '#0F1E28',
+    muted: '#4A5B67',
+    accent: '#075985',
+    accentSoft: '#DFEEF7',
+    onAccent: '#FFFFFF',
+    brand: '#075985',
+    onBrand: '#FFFFFF',
+    caution: '#7A4A00',
+    cautionSoft: '#FFF2D4',
+    danger: '#B01E28',
+    dangerSoft: '#FDE8E8',
+    normal: '#1C6B41',
+    mild: '#556410',
+    moderate: '#8A5300',
+    severe: '#B23410',
+    very_severe: '#8A1550',
+    paper: '#FFFFFF',
+    ink: '#000000',
+  },
+  dark: {
+    ground: '#0A1116',
+    surface: '#162129',
+    well: '#202E38',
+    divider: '#31424E',
+    outline: '#7C8F9C',
+    scrim: 'rgba(0, 0, 0, 0.72)',
+    text: '#EDF2F5',
+    muted: '#A9B9C4',
+    accent: '#7CC7F2',
+    accentSoft: '#15384D',
+    onAccent: '#06202F',
+    brand: '#15384D',
+    onBrand: '#EDF2F5',
+    caution: '#F6C865',
+    cautionSoft: '#3A2E10',
+    danger: '#FF9C9C',
+    dangerSoft: '#43191C',
+    normal: '#79D6A0',
+    mild: '#C7D671',
+    moderate: '#F6BE55',
+    severe: '#FFA07F',
+    very_severe: '#FB9BCB',
+    paper: '#FFFFFF',
+    ink: '#000000',
+  },
+};
+
+export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+export const RADIUS = { control: 8, panel: 12 } as const;
+
+/** The smallest side of anything that can be tapped. */
+export const TARGET = 48;
+/** Lines stay readable on a tablet. */
+export const COLUMN_WIDTH = 640;
+
+// Both platforms find a bundled font by this name: Android by file, iOS by PostScript name.
+export const FONT = {
+  regular: 'PublicSans-Regular',
+  bold: 'PublicSans-Bold',
+} as const;
+
+interface TypePreset {
+  readonly size: number;
+  readonly lineHeight: number;
+  readonly bold?: true;
+  /** The most that the user's text size may enlarge it. */
+  readonly maxScale?: number;
+}
+
+export type Preset =
+  | 'hero'
+  | 'display'
+  | 'title'
+  | 'heading'
+  | 'body'
+  | 'strong'
+  | 'small'
+  | 'label'
+  | 'patient'
+  | 'gaugeTotal'
+  | 'gauge'
+  | 'gaugeStrong'
+  | 'cellCode'
+  | 'cellMark';
+
+export const TYPE: Readonly<Record<Preset, TypePreset>> = {
+  hero: { size: 88, lineHeight: 92, bold: true, maxScale: 1.25 },
+  display: { size: 30, lineHeight: 36, bold: true, maxScale: 1.25 },
+  title: { size: 20, lineHeight: 24, bold: true, maxScale: 1.6 },
+  heading: { size: 17, lineHeight: 22, bold: true },
+  body: { size: 16, lineHeight: 21 },
+  strong: { size: 16, lineHeight: 21, bold: true },
+  small: { size: 14, lineHeight: 18 },
+  label: { size: 14, lineHeight: 18, bold: true },
+  patient: { size: 34, lineHeight: 42, bold: true, maxScale: 1.3 },
+  // The exam's header never scrolls away, so it must leave room for the cards.
+  gaugeTotal: { size: 48, lineHeight: 56, bold: true, maxScale: 1.15 },
+  gauge: { size: 14, lineHeight: 18, maxScale: 1.3 },
+  gaugeStrong: { size: 14, lineHeight: 18, bold: true, maxScale: 1.3 },
+  // Fifteen cells share one row. The overview repeats them at any size.
+  cellCode: { size: 11, lineHeight: 14, maxScale: 1 },
+  cellMark: { size: 14, lineHeight: 22, bold: true, maxScale: 1 },
+};

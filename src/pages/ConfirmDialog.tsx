@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Dialog, type DialogChoice } from '../components/Dialog';
+import { useWords } from '../state/hooks';
+
+interface Props {
+  readonly title: string;
+  readonly body: string;
+  readonly confirmLabel: string;
+  readonly onConfirm: () => void;
+  readonly onCancel: () => void;
+  /** For a second confirmation, which a double press on the first must not give. */
+  readonly swapSides?: boolean;
+}
+
+export function ConfirmDialog({
+  title,
+  body,
+  confirmLabel,
+  onConfirm,
+  onCancel,
+  swapSides,
+}: Props): ReactElement {
+  const cancel: DialogChoice = {
+    testID: 'dialog-cancel',
+    label: useWords().cancel,
+    kind: 'secondary',
+    onPress: onCancel,
+  };
+  const confirm: DialogChoice = {
+    testID: 'dialog-confirm',
+    label: confirmLabel,
+    kind: 'danger',
+    onPress: onConfirm,
+  };
+  return (
+    <Dialog
+      title={title}
+      body={body}
+      choices={swapSides ? [confirm, cancel] : [cancel, confirm]}
+      onDismiss={onCancel}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Button } from '../components/Button';
+import { Footer } from '../components/Footer';
+import { ScrollBody } from '../components/ScrollBody';
+import { useActions, useWords } from '../state/hooks';
+import { DisclaimerPanel } from './DisclaimerPanel';
+import { Masthead } from './Masthead';
+
+export function DisclaimerPage(): ReactElement {
+  const { title, accept } = useWords().disclaimer;
+  const { changeSettings } = useActions();
+  return (
+    <>
+      <ScrollBody aboveFooter>
+        <Masthead />
+        <DisclaimerPanel heading={title} />
+      </ScrollBody>
+      <Footer>
+        <Button
+          testID="disclaimer-accept"
+          kind="primary"
+          label={accept}
+          onPress={() => changeSettings({ disclaimerAccepted: true })}
+        />
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,106 @@
+import { memo, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Chevron } from '../../components/Chevron';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { SPACE, type Colour } from '../../components/theme';
+import { themedStyles } from '../../components/ThemeContext';
+import { useAnswers, useWords } from '../../state/hooks';
+import { isAnswered, scoreOf } from '../../state/rules/answers';
+import { ITEM_CODES, type ItemCode } from '../../state/rules/items';
+import { noteFor } from '../../state/rules/notes';
+
+interface Props {
+  readonly onPress: () => void;
+  readonly style?: StyleProp<ViewStyle>;
+}
+
+/** One button, because fifteen cells across a phone are each too narrow for a thumb. */
+export function AnswerStrip({ onPress, style }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <Tappable
+      testID="overview-open"
+      aria-label={useWords().exam.overview}
+      style={[styles.strip, style]}
+      onPress={onPress}
+    >
+      {ITEM_CODES.map(code => (
+        <Cell key={code} code={code} />
+      ))}
+      <View style={styles.opener}>
+        <Chevron towards="down" />
+      </View>
+    </Tappable>
+  );
+}
+
+type Look = 'open' | 'missing' | 'zero' | 'deficit' | 'noted';
+
+const MARK_COLOURS: Readonly<Record<Look, Colour>> = {
+  open: 'muted',
+  missing: 'danger',
+  zero: 'accent',
+  deficit: 'onAccent',
+  noted: 'onAccent',
+};
+
+const Cell = memo(function StripCell({
+  code,
+}: {
+  readonly code: ItemCode;
+}): ReactElement {
+  const styles = useStyles();
+  const { untestableShort } = useWords().exam;
+  const [mark, look] = useAnswers(
+    (answers, { showMissing }): [string, Look] => {
+      const score = scoreOf(answers[code]);
+      if (!isAnswered(answers[code])) {
+        return answers[code] || showMissing ? ['?', 'missing'] : ['–', 'open'];
+      }
+      const plain = score ? 'deficit' : 'zero';
+      return [
+        String(score ?? untestableShort),
+        noteFor(answers, code) ? 'noted' : plain,
+      ];
+    },
+  );
+  return (
+    <View aria-hidden style={styles.cell}>
+      <Text preset="cellCode" colour="muted" style={styles.centred}>
+        {look === 'noted' ? `${code}!` : code}
+      </Text>
+      <Text
+        testID={`strip-${code}`}
+        preset={mark === untestableShort ? 'cellCode' : 'cellMark'}
+        colour={MARK_COLOURS[look]}
+        style={[styles.centred, styles.mark, styles[look]]}
+      >
+        {mark}
+      </Text>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colours }) => ({
+  strip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: SPACE.s,
+  },
+  opener: {
+    width: 20,
+    alignItems: 'center',
+    paddingTop: 14,
+    paddingRight: SPACE.xs,
+  },
+  cell: { flex: 1, height: 36 },
+  centred: { textAlign: 'center' },
+  mark: { height: 22, lineHeight: 22, borderRadius: 4, overflow: 'hidden' },
+  open: { backgroundColor: colours.well },
+  missing: { backgroundColor: colours.dangerSoft },
+  zero: { backgroundColor: colours.accentSoft },
+  deficit: { backgroundColor: colours.accent },
+  noted: { backgroundColor: colours.caution },
+}));

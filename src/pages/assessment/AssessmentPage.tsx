@@ -1,0 +1,101 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { layout } from '../../components/layout';
+import type { PatientCardId } from '../../state/content/patientCards';
+import { useAppStore, useWords } from '../../state/hooks';
+import type { ItemCode } from '../../state/rules/items';
+import { ConfirmDialog } from '../ConfirmDialog';
+import type { PageProps } from '../routes';
+import { CardList } from './CardList';
+import { ExamActions } from './ExamActions';
+import { ExamHeader } from './ExamHeader';
+import { Overview } from './Overview';
+import { useCardScroller } from './useCardScroller';
+import { useGuide } from './useGuide';
+
+/** Subscribes to no answer itself, so that a tap renders only the parts that show it. */
+export function AssessmentPage({
+  navigation,
+}: PageProps<'Assessment'>): ReactElement {
+  const words = useWords().exam;
+  const { actions, getState } = useAppStore();
+  const scroller = useCardScroller();
+  const guide = useGuide(scroller);
+  const [sheet, setSheet] = useState<'overview' | 'restart' | null>(null);
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height for a footer and a two-row header.
+  const sideways = width >= 560 && height < 480;
+
+  const closeSheet = (): void => setSheet(null);
+  const showCard = useCallback(
+    (card: PatientCardId) => navigation.navigate('Picture', { card }),
+    [navigation],
+  );
+
+  function openSheet(which: 'overview' | 'restart'): void {
+    Keyboard.dismiss();
+    setSheet(which);
+  }
+
+  function jumpTo(code: ItemCode | 'top'): void {
+    closeSheet();
+    guide.reset();
+    scroller.jumpTo(code);
+  }
+
+  function restart(): void {
+    actions.restart();
+    jumpTo('top');
+  }
+
+  function finish(): void {
+    const finishing = actions.finish();
+    if (finishing && 'examId' in finishing) {
+      navigation.replace('Result', finishing);
+    } else if (finishing) {
+      jumpTo(finishing.firstMissing);
+    }
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useSafeAreaFrame().y}
+      style={layout.fill}
+    >
+      <ExamHeader
+        sideways={sideways}
+        onOpenOverview={() => openSheet('overview')}
+      />
+      <View style={[layout.fill, sideways && styles.sideways]}>
+        <CardList scroller={scroller} guide={guide} onShowCard={showCard} />
+        <ExamActions
+          sideways={sideways}
+          onRestart={() => openSheet('restart')}
+          onFinish={finish}
+        />
+      </View>
+      {sheet === 'overview' && (
+        <Overview onChoose={jumpTo} onClose={closeSheet} />
+      )}
+      {sheet === 'restart' && (
+        <ConfirmDialog
+          title={words.restartTitle}
+          body={words.restartBody(getState().exam?.tag.trim() ?? '')}
+          confirmLabel={words.restart}
+          onConfirm={restart}
+          onCancel={closeSheet}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ sideways: { flexDirection: 'row' } });

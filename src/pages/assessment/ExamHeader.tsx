@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../components/layout';
+import { SPACE } from '../../components/theme';
+import { themedStyles } from '../../components/ThemeContext';
+import { BackButton } from '../BackButton';
+import { AnswerStrip } from './AnswerStrip';
+import { LiveTotal } from './LiveTotal';
+
+interface Props {
+  readonly sideways: boolean;
+  readonly onOpenOverview: () => void;
+}
+
+export function ExamHeader({ sideways, onOpenOverview }: Props): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      <View style={sideways ? styles.row : layout.column}>
+        <View style={[styles.row, sideways && layout.fill]}>
+          <BackButton />
+          <LiveTotal />
+        </View>
+        <AnswerStrip style={sideways && layout.fill} onPress={onOpenOverview} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  bar: {
+    paddingTop: SPACE.xs,
+    borderBottomWidth: 1,
+    borderColor: colours.divider,
+    backgroundColor: colours.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center' },
+}));

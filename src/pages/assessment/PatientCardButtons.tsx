@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACE } from '../../components/theme';
+import { themedStyles } from '../../components/ThemeContext';
+import {
+  isPicture,
+  PICTURES,
+  type PatientCardId,
+} from '../../state/content/patientCards';
+import { useWords } from '../../state/hooks';
+
+interface Props {
+  readonly cards: readonly PatientCardId[];
+  readonly onShow: (card: PatientCardId) => void;
+}
+
+export function PatientCardButtons({ cards, onShow }: Props): ReactElement {
+  const styles = useStyles();
+  const words = useWords().cards;
+  return (
+    <>
+      <View style={styles.row}>
+        {cards.map(card => (
+          <Tappable
+            key={card}
+            testID={`picture-${card}`}
+            aria-label={words[card]}
+            guard="any"
+            style={styles.button}
+            onPress={() => onShow(card)}
+          >
+            <View aria-hidden style={styles.paper}>
+              {isPicture(card) ? (
+                <Image
+                  source={PICTURES[card].thumbnail}
+                  resizeMode="contain"
+                  style={styles.thumbnail}
+                />
+              ) : (
+                <Text preset="display" colour="ink">
+                  Aa
+                </Text>
+              )}
+            </View>
+            <Text preset="label" colour="accent" style={styles.label}>
+              {words[card]}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+      <Text preset="small" colour="muted">
+        {words.notValidated}
+      </Text>
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.s },
+  button: {
+    flexGrow: 1,
+    minWidth: '30%',
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colours.outline,
+    overflow: 'hidden',
+  },
+  paper: {
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colours.paper,
+  },
+  thumbnail: { width: '100%', height: 52 },
+  label: {
+    paddingHorizontal: SPACE.xs,
+    paddingVertical: 2,
+    textAlign: 'center',
+    backgroundColor: colours.well,
+  },
+}));

@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Footer } from '../../components/Footer';
+import { LinkRow } from '../../components/LinkRow';
+import { Panel } from '../../components/Panel';
+import { ScrollBody } from '../../components/ScrollBody';
+import { draftOf } from '../../state/AppState';
+import { useApp, useWords } from '../../state/hooks';
+import { deferred } from '../deferred';
+import { Masthead } from '../Masthead';
+import { NewAssessmentButton } from '../NewAssessmentButton';
+import type { PageProps } from '../routes';
+
+// It brings the date library, which the first frame does not need.
+const ResumeCard = deferred(
+  async () => (await import('./ResumeCard')).ResumeCard,
+);
+
+export function HomePage({ navigation }: PageProps<'Home'>): ReactElement {
+  const words = useWords();
+  // Home stays mounted under the exam, and must not render at each tap there.
+  const focused = useIsFocused();
+  const draft = useApp(state => (focused ? draftOf(state) : null));
+  return (
+    <>
+      <ScrollBody aboveFooter>
+        <Masthead />
+        {draft && (
+          <ResumeCard
+            draft={draft}
+            onPress={() => navigation.navigate('Assessment')}
+          />
+        )}
+        <Panel rows>
+          <LinkRow
+            testID="home-history"
+            label={words.history.title}
+            onPress={() => navigation.navigate('History')}
+          />
+          <LinkRow
+            testID="home-contraindications"
+            label={words.contraindications.title}
+            onPress={() => navigation.navigate('Contraindications')}
+          />
+          <LinkRow
+            testID="home-checklist"
+            label={words.checklist.title}
+            onPress={() => navigation.navigate('Checklist')}
+          />
+          <LinkRow
+            testID="home-about"
+            label={words.about.title}
+            onPress={() => navigation.navigate('About')}
+          />
+        </Panel>
+      </ScrollBody>
+      <Footer>
+        <NewAssessmentButton testID="home-new" kind="primary" />
+      </Footer>
+    </>
+  );
+}

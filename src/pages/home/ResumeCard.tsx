@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Chevron } from '../../components/Chevron';
+import { layout } from '../../components/layout';
+import { Tappable } from '../../components/Tappable';
+import { Text } from '../../components/Text';
+import { RADIUS, SPACE } from '../../components/theme';
+import { themedStyles } from '../../components/ThemeContext';
+import { useApp, useLanguage, useWords } from '../../state/hooks';
+import { formatTime } from '../../state/i18n/time';
+import type { Exam } from '../../state/rules/exam';
+import { summarise } from '../../state/rules/summary';
+
+interface Props {
+  readonly draft: Exam;
+  readonly onPress: () => void;
+}
+
+export function ResumeCard({ draft, onPress }: Props): ReactElement {
+  const styles = useStyles();
+  const words = useWords();
+  const time = formatTime(draft.updatedAt, useLanguage(), 'list');
+  const damaged = useApp(state => state.draftDamaged);
+  const { total, answered, hasUntestable } = summarise(draft.answers);
+  return (
+    <Tappable testID="home-resume" style={styles.card} onPress={onPress}>
+      <View style={styles.row}>
+        <Text preset="heading" colour="accent" style={layout.fill}>
+          {words.home.resume}
+        </Text>
+        <Chevron towards="right" />
+      </View>
+      <View style={styles.row}>
+        <View style={layout.fill}>
+          <Text preset="title">{draft.tag.trim() || words.noTag}</Text>
+          <Text>{words.counter(answered)}</Text>
+        </View>
+        <View style={styles.total}>
+          <Text preset="gauge" colour="muted">{`${words.total} `}</Text>
+          <Text preset="gaugeTotal">{total}</Text>
+        </View>
+      </View>
+      {hasUntestable && (
+        <Text preset="label" colour="caution">
+          {words.includesUntestable}
+        </Text>
+      )}
+      {damaged && (
+        <Text preset="label" colour="danger">
+          {words.home.draftDamaged}
+        </Text>
+      )}
+      <Text preset="small" colour="muted">
+        {words.home.lastChange(time)}
+      </Text>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  card: {
+    padding: SPACE.l,
+    gap: SPACE.xs,
+    borderRadius: RADIUS.panel,
+    borderWidth: 1.5,
+    borderColor: colours.accent,
+    backgroundColor: colours.surface,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.m },
+  total: { flexDirection: 'row', alignItems: 'baseline' },
+}));

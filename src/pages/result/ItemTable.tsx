@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { layout } from '../../components/layout';
+import { Panel } from '../../components/Panel';
+import { Text } from '../../components/Text';
+import { SPACE } from '../../components/theme';
+import { themedStyles } from '../../components/ThemeContext';
+import { useWords } from '../../state/hooks';
+import type { ReportItem } from '../../state/report/buildReport';
+
+export function ItemTable({
+  items,
+}: {
+  readonly items: readonly ReportItem[];
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <Panel heading={useWords().result.items}>
+      <View role="list">
+        {items.map(({ code, title, mark, description }) => (
+          <View
+            key={code}
+            testID={`result-item-${code}`}
+            accessible
+            role="listitem"
+            style={styles.row}
+          >
+            <View style={layout.fill}>
+              <Text preset="strong">{`${code} ${title}`}</Text>
+              <Text preset="small" colour="muted">
+                {description}
+              </Text>
+            </View>
+            <Text
+              preset="title"
+              colour={mark === '0' ? 'muted' : 'onAccent'}
+              style={[styles.mark, mark !== '0' && styles.abnormal]}
+            >
+              {mark}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Panel>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: 6,
+    borderTopWidth: 1,
+    borderColor: colours.divider,
+  },
+  mark: {
+    minWidth: 40,
+    flexShrink: 0,
+    padding: SPACE.xs,
+    borderRadius: 6,
+    overflow: 'hidden',
+    textAlign: 'center',
+  },
+  abnormal: { backgroundColor: colours.accent },
+}));

@@ -1,0 +1,46 @@
+import type { Accessibility, Device } from './device/Device';
+import type { Exam } from './rules/exam';
+import type { ItemCode } from './rules/items';
+import type { Settings } from './rules/settings';
+import type { StorageFault } from './storage/faults';
+import type { HistoryRow } from './storage/Storage';
+import type { StorageQueue } from './storage/storageQueue';
+
+export interface AppState extends Accessibility {
+  /** Null until it is known which page comes first. */
+  readonly settings: Settings | null;
+  readonly storageFault: StorageFault | null;
+  /** The exam on the Assessment page. It stays here once finished, until the next one starts. */
+  readonly exam: Exam | null;
+  readonly draftDamaged: boolean;
+  /** The item whose answer the header repeats. */
+  readonly lastAnswered: ItemCode | null;
+  /** Finish was pressed early. */
+  readonly showMissing: boolean;
+  /** Goes up at each restart, to reset what the page holds by itself, such as timers. */
+  readonly attempt: number;
+  /** Exams finished since launch. They stay readable even if the database refused them. */
+  readonly finished: readonly Exam[];
+  readonly history: History;
+}
+
+export interface History {
+  readonly rows: readonly HistoryRow[];
+  readonly status: 'loading' | 'more' | 'complete' | 'failed';
+}
+
+/** What the actions are built from. */
+export interface ActionContext {
+  readonly get: () => AppState;
+  readonly set: (change: Partial<AppState>) => void;
+  /** Settles once the stored draft is in the state. */
+  readonly loaded: Promise<unknown>;
+  readonly queue: StorageQueue;
+  readonly device: Device;
+  readonly now: () => string;
+  readonly newId: () => string;
+}
+
+export function draftOf({ exam }: AppState): Exam | null {
+  return exam?.status === 'in_progress' ? exam : null;
+}

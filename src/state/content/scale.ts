@@ -1,0 +1,54 @@
+import type { FindingKey } from '../rules/disabling';
+import type { ItemCode } from '../rules/items';
+import type { NoteKey } from '../rules/notes';
+import type { Language } from '../rules/settings';
+import type { PatientCardId } from './patientCards';
+import en from './scale.en.json';
+import es from './scale.es.json';
+
+type ComaTier = 'required' | 'follows' | 'convention';
+
+export interface ItemDefinition {
+  readonly code: ItemCode;
+  readonly order: number;
+  readonly title: string;
+  /** What to do or say, in a line. */
+  readonly prompt: string;
+  /** The rule that raters most often miss. */
+  readonly rule: string;
+  readonly instructions: string;
+  readonly options: readonly {
+    readonly score: number;
+    readonly label: string;
+  }[];
+  readonly allowsUntestable: boolean;
+  readonly untestableReasons: readonly string[];
+  readonly images: readonly PatientCardId[];
+  readonly comaAdvice: {
+    readonly tier: ComaTier;
+    readonly text: string;
+  } | null;
+}
+
+export interface Scale {
+  readonly generalRules: readonly string[];
+  readonly credit: string;
+  readonly items: readonly ItemDefinition[];
+  readonly coma: {
+    readonly title: string;
+    readonly tiers: readonly {
+      readonly key: ComaTier;
+      readonly label: string;
+      readonly text: string;
+    }[];
+    readonly footnote: string;
+  };
+  readonly notes: Readonly<Record<NoteKey, string>>;
+  readonly disabling: {
+    readonly title: string;
+    readonly findings: Readonly<Record<FindingKey, string>>;
+    readonly test: string;
+  };
+}
+
+export const SCALE = { en, es } as Readonly<Record<Language, Scale>>;

@@ -1,0 +1,30 @@
+import type { Language, Settings } from '../rules/settings';
+
+export interface Accessibility {
+  readonly screenReader: boolean;
+  readonly reduceMotion: boolean;
+}
+
+/** A cancelled share is 'opened' too: no platform says reliably whether anything was sent. */
+export type ShareOutcome = 'opened' | 'copied';
+
+/** Everything that the app asks of the phone or browser, storage aside. */
+export interface Device {
+  readonly language: Language;
+  /** The user's text size, where the platform does not apply it by itself. */
+  readonly textScale: number;
+  /** Settings to draw the first page with while the database opens, or null to wait for it. */
+  readonly launchSettings: Settings | null;
+  rememberLaunchSettings(settings: Settings): void;
+  watchAccessibility(listener: (change: Partial<Accessibility>) => void): void;
+  /** Speaks a live region's text where the platform has no live regions. */
+  announce(text: string): void;
+  /** Tells assistive technology which language the pages are in. */
+  declareLanguage(language: Language): void;
+  keepAwake(awake: boolean): void;
+  /** Tries the messaging app, then the share sheet. */
+  shareByMessage(text: string): Promise<ShareOutcome>;
+  shareBySheet(text: string): Promise<ShareOutcome>;
+  sharePdf(html: string): Promise<ShareOutcome>;
+  deleteCachedPdfs(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+import { phone } from './phone';
+
+export const databaseFolder: () => Promise<string | undefined> =
+  phone.databaseFolder;

@@ -1,0 +1,16 @@
+import { LibraryDirectoryPath, mkdir } from '@dr.pogodin/react-native-fs';
+import { AccessibilityInfo } from 'react-native';
+import type { Phone } from './phone';
+
+export const phone: Phone = {
+  smsLink: text => `sms:&body=${encodeURIComponent(text)}`,
+  announce: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      queue: true,
+    }),
+  async databaseFolder() {
+    const folder = `${LibraryDirectoryPath}/Exams`;
+    await mkdir(folder, { NSURLIsExcludedFromBackupKey: true });
+    return folder;
+  },
+};

@@ -1,0 +1,34 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+import { languageOfLocale } from '../rules/settings';
+import type { Device } from './Device';
+import { deleteCachedPdfs, sharePdf } from './sharePdf';
+import { shareByMessage, shareBySheet } from './shareText';
+import { phone } from './phone';
+
+export const systemDevice: Device = {
+  language: languageOfLocale(Intl.DateTimeFormat().resolvedOptions().locale),
+  textScale: 1,
+  launchSettings: null,
+  rememberLaunchSettings: () => undefined,
+  watchAccessibility(listener) {
+    const onScreenReader = (screenReader: boolean): void =>
+      listener({ screenReader });
+    const onReduceMotion = (reduceMotion: boolean): void =>
+      listener({ reduceMotion });
+    AccessibilityInfo.isScreenReaderEnabled().then(onScreenReader);
+    AccessibilityInfo.isReduceMotionEnabled().then(onReduceMotion);
+    AccessibilityInfo.addEventListener('screenReaderChanged', onScreenReader);
+    AccessibilityInfo.addEventListener('reduceMotionChanged', onReduceMotion);
+  },
+  announce: phone.announce,
+  declareLanguage: () => undefined,
+  keepAwake: awake => (awake ? activateKeepAwake() : deactivateKeepAwake()),
+  shareByMessage,
+  shareBySheet,
+  sharePdf,
+  deleteCachedPdfs,
+};

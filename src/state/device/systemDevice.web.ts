@@ -1,0 +1,98 @@
+import { languageOfLocale, readSettings } from '../rules/settings';
+import type { Device, ShareOutcome } from './Device';
+
+const DEFAULT_FONT_SIZE = 16;
+
+let wakeLock: Promise<WakeLockSentinel | undefined> | undefined;
+let wantsAwake = false;
+
+function syncWakeLock(): void {
+  wakeLock?.then(held => held?.release());
+  // A browser may refuse, on low battery for one. The exam goes on without it.
+  wakeLock = wantsAwake
+    ? navigator.wakeLock?.request('screen').catch(() => undefined)
+    : undefined;
+}
+
+// The browser drops the lock whenever the page is hidden.
+document.addEventListener('visibilitychange', syncWakeLock);
+
+/** Access throws when site data is blocked. The database then fails too, and says so. */
+function withLocalStorage<Result>(
+  access: (storage: Storage) => Result,
+): Result | undefined {
+  try {
+    return access(localStorage);
+  } catch {
+    return undefined;
+  }
+}
+
+async function shareBySheet(text: string): Promise<ShareOutcome> {
+  try {
+    await navigator.share({ text });
+  } catch (error) {
+    const cancelled =
+      error instanceof DOMException && error.name === 'AbortError';
+    if (!cancelled) {
+      await navigator.clipboard.writeText(text);
+      return 'copied';
+    }
+  }
+  return 'opened';
+}
+
+async function deleteCachedPdfs(): Promise<void> {
+  document.getElementById('report-frame')?.remove();
+}
+
+async function sharePdf(html: string): Promise<ShareOutcome> {
+  await deleteCachedPdfs();
+  const frame = Object.assign(document.createElement('iframe'), {
+    id: 'report-frame',
+    hidden: true,
+    srcdoc: html,
+  });
+  await new Promise(resolve => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow?.print();
+  return 'opened';
+}
+
+export const systemDevice: Device = {
+  language: languageOfLocale(navigator.language),
+  textScale:
+    parseFloat(getComputedStyle(document.documentElement).fontSize) /
+    DEFAULT_FONT_SIZE,
+  // SQLite takes a browser longer to start than the whole first page does.
+  launchSettings: readSettings(key =>
+    withLocalStorage(storage => storage.getItem(key)),
+  ),
+  rememberLaunchSettings(settings) {
+    withLocalStorage(storage =>
+      Object.entries(settings).forEach(([key, value]) =>
+        storage.setItem(key, String(value)),
+      ),
+    );
+  },
+  watchAccessibility(listener) {
+    // A browser does not reveal a screen reader, so only motion is watched.
+    const motion = matchMedia('(prefers-reduced-motion: reduce)');
+    motion.onchange = () => listener({ reduceMotion: motion.matches });
+    listener({ reduceMotion: motion.matches });
+  },
+  announce: () => undefined,
+  declareLanguage(language) {
+    document.documentElement.lang = language;
+  },
+  keepAwake(awake) {
+    wantsAwake = awake;
+    syncWakeLock();
+  },
+  shareByMessage: shareBySheet,
+  shareBySheet,
+  sharePdf,
+  deleteCachedPdfs,
+};

@@ -1,0 +1,50 @@
+import { createContext, useContext, type Context } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import type { AppState } from './AppState';
+import { WORDS, type Words } from './i18n/words';
+import type { Answers } from './rules/answers';
+import type { Language } from './rules/settings';
+import type { Actions, AppStore } from './store';
+
+export const StoreContext: Context<AppStore | null> =
+  createContext<AppStore | null>(null);
+
+/** For reading state at the moment of a press, without rendering when it changes. */
+export function useAppStore(): AppStore {
+  const store = useContext(StoreContext);
+  if (!store) {
+    throw new Error('There is no StoreContext above this component');
+  }
+  return store;
+}
+
+/** Renders again only when the selected value, or one of its fields, changes. */
+export function useApp<Selected>(
+  select: (state: AppState) => Selected,
+): Selected {
+  return useStore(useAppStore(), useShallow(select));
+}
+
+const NO_ANSWERS: Answers = {};
+
+export function useAnswers<Selected>(
+  select: (answers: Answers, state: AppState) => Selected,
+): Selected {
+  return useApp(state => select(state.exam?.answers ?? NO_ANSWERS, state));
+}
+
+export function useActions(): Actions {
+  return useAppStore().actions;
+}
+
+// A context, so that the hundreds of labels on a page are not each asked at every tap.
+export const LanguageContext: Context<Language> = createContext<Language>('en');
+
+export function useLanguage(): Language {
+  return useContext(LanguageContext);
+}
+
+export function useWords(): Words {
+  return WORDS[useLanguage()];
+}

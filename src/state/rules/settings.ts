@@ -1,0 +1,26 @@
+export const LANGUAGES = ['en', 'es'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
+
+/** Only what the user chose: with no `language`, the app follows the device. */
+export interface Settings {
+  readonly disclaimerAccepted?: boolean;
+  readonly language?: Language;
+}
+
+export function languageOfLocale(locale: string): Language {
+  return /^es\b/i.test(locale.replace('_', '-')) ? 'es' : 'en';
+}
+
+/** Keeps the settings that are recognised, from text that was stored. */
+export function readSettings(
+  stored: (key: keyof Settings) => unknown,
+): Settings {
+  const language = LANGUAGES.find(known => known === stored('language'));
+  return {
+    ...(stored('disclaimerAccepted') === 'true' && {
+      disclaimerAccepted: true,
+    }),
+    ...(language && { language }),
+  };
+}

@@ -1,0 +1,53 @@
+export const TAG_LIMIT = 40;
+export const REASON_LIMIT = 120;
+
+// eslint-disable-next-line no-control-regex -- control characters are what it removes
+const BREAKS = /\r\n|[\u0000-\u001f\u007f-\u009f\u2028\u2029]/g;
+const HALF_A_PAIR = /^[\ud800-\udfff]$/;
+const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060]*$/;
+
+/** One line of whole code points: half an emoji cannot be stored or put in a link. */
+function codePoints(text: string): string[] {
+  return Array.from(text.replace(BREAKS, ' ')).filter(
+    point => !HALF_A_PAIR.test(point),
+  );
+}
+
+export function exceedsLimit(text: string, limit: number): boolean {
+  return codePoints(text).length > limit;
+}
+
+/**
+ * Fits an edit within the limit. The excess comes off what was just inserted,
+ * so typing in the middle of a full field never pushes its end out.
+ */
+export function fitText(
+  previous: string,
+  edited: string,
+  limit: number,
+): string {
+  const before = codePoints(previous);
+  const after = codePoints(edited);
+  if (after.length <= limit) {
+    return after.join('');
+  }
+  let head = 0;
+  while (head < before.length && before[head] === after[head]) {
+    head += 1;
+  }
+  let tail = 0;
+  while (
+    head + tail < before.length &&
+    before.at(-1 - tail) === after.at(-1 - tail)
+  ) {
+    tail += 1;
+  }
+  return [
+    ...after.slice(0, limit - tail),
+    ...after.slice(after.length - tail),
+  ].join('');
+}
+
+export function isBlank(text: string): boolean {
+  return INVISIBLE.test(text);
+}

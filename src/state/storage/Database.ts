@@ -1,0 +1,27 @@
+export type SqlValue = string | number | null;
+export type Row = Readonly<Record<string, unknown>>;
+export type Statement = readonly [sql: string, values?: SqlValue[]];
+
+/** One SQLite connection, one statement a call: all that phone, browser and tests have in common. */
+export interface Database {
+  execute(sql: string, values?: SqlValue[]): Promise<Row[]>;
+}
+
+export async function transact(
+  database: Database,
+  statements: readonly Statement[],
+): Promise<void> {
+  const rollBack = (): Promise<unknown> =>
+    // SQLite may have rolled back by itself, and the first error is the one that names the cause.
+    database.execute('ROLLBACK').catch(() => undefined);
+  try {
+    await database.execute('BEGIN IMMEDIATE');
+    for (const [sql, values] of statements) {
+      await database.execute(sql, values);
+    }
+    await database.execute('COMMIT');
+  } catch (error) {
+    await rollBack();
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+import { faultOf, TOO_SLOW, type StorageFault } from './faults';
+import { createMemoryStorage } from './memoryStorage';
+import type { Launch, Storage } from './Storage';
+
+/** How long a patient can be kept waiting before the exam runs in memory instead. */
+export const OPEN_TIMEOUT_MS = 5000;
+
+export interface Connection {
+  readonly storage: Storage;
+  readonly launch: Launch;
+  /** Why the storage is the in-memory one, if it is. */
+  readonly fault: StorageFault | null;
+}
+
+/** Never rejects. Opening includes the first load, because a garbage file fails only when read. */
+export async function connect(
+  open: () => Promise<Storage>,
+): Promise<Connection> {
+  const load = async (
+    storage: Storage,
+    fault: StorageFault | null,
+  ): Promise<Connection> => ({
+    storage,
+    launch: await storage.load(),
+    fault,
+  });
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    return await Promise.race([
+      open().then(storage => load(storage, null)),
+      new Promise<never>((_resolve, reject) => {
+        timer = setTimeout(() => reject(new Error(TOO_SLOW)), OPEN_TIMEOUT_MS);
+      }),
+    ]);
+  } catch (error) {
+    return load(createMemoryStorage(), faultOf(error));
+  } finally {
+    clearTimeout(timer);
+  }
+}

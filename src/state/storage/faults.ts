@@ -1,0 +1,22 @@
+import { NEWER_SCHEMA } from './migrations';
+
+export type StorageFault =
+  'full' | 'damaged' | 'newer' | 'inUse' | 'slow' | 'unknown';
+
+export const TOO_SLOW = 'The database did not open in time';
+
+// The drivers pass on SQLite's and the browser's messages, but not their codes.
+const CAUSES: readonly [RegExp, StorageFault][] = [
+  [/disk is full|no space|quota/i, 'full'],
+  [/not a database|malformed|corrupt/i, 'damaged'],
+  [/access handle|database is locked/i, 'inUse'],
+  [new RegExp(NEWER_SCHEMA), 'newer'],
+  [new RegExp(TOO_SLOW), 'slow'],
+];
+
+/** Keeps the cause and drops the error, whose text could hold exam data. */
+export function faultOf(error: unknown): StorageFault {
+  return (
+    CAUSES.find(([pattern]) => pattern.test(String(error)))?.[1] ?? 'unknown'
+  );
+}

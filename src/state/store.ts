@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  createChecklistActions,
+  type ChecklistActions,
+} from './actions/checklistActions';
+import { createExamActions, type ExamActions } from './actions/examActions';
+import {
+  createHistoryActions,
+  type HistoryActions,
+} from './actions/historyActions';
+import { createShareActions, type ShareActions } from './actions/shareActions';
+import type { ActionContext, AppState } from './AppState';
+import type { Device } from './device/Device';
+import type { Language, Settings } from './rules/settings';
+import { connect } from './storage/connect';
+import type { StorageFault } from './storage/faults';
+import type { Storage } from './storage/Storage';
+import { createStorageQueue } from './storage/storageQueue';
+
+export interface Actions
+  extends
+    ExamActions,
+    HistoryActions,
+    ChecklistActions,
+    ShareActions,
+    Pick<Device, 'announce' | 'keepAwake'> {
+  changeSettings(change: Settings): void;
+  /** Settles once every change so far has been saved, or has failed to be. */
+  settled(): Promise<void>;
+}
+
+export interface AppStore extends StoreApi<AppState> {
+  readonly actions: Actions;
+  readonly deviceLanguage: Language;
+  readonly textScale: number;
+}
+
+export interface Surroundings {
+  readonly openStorage: () => Promise<Storage>;
+  readonly device: Device;
+  /** The time as an ISO string in UTC. */
+  readonly now: () => string;
+  readonly newId: () => string;
+}
+
+export function createAppStore({
+  openStorage,
+  device,
+  now,
+  newId,
+}: Surroundings): AppStore {
+  const store = createStore<AppState>(() => ({
+    settings: device.launchSettings,
+    storageFault: null,
+    exam: null,
+    draftDamaged: false,
+    lastAnswered: null,
+    showMissing: false,
+    attempt: 0,
+    finished: [],
+    history: { rows: [], status: 'loading' },
+    screenReader: false,
+    reduceMotion: false,
+  }));
+  const { getState: get, setState: set } = store;
+
+  // Choices made while the database is still opening outrank what it holds.
+  let chosen: Settings = {};
+  let openFault: StorageFault | null = null;
+
+  function showSettings(stored?: Settings): void {
+    const settings = { ...get().settings, ...stored, ...chosen };
+    set({ settings });
+    device.rememberLaunchSettings(settings);
+    device.declareLanguage(settings.language ?? device.language);
+  }
+
+  const loaded = connect(openStorage).then(({ storage, launch, fault }) => {
+    openFault = fault;
+    set({
+      exam: launch.draft,
+      draftDamaged: launch.draftDamaged,
+      storageFault: fault,
+    });
+    showSettings(launch.settings);
+    // A PDF left by the last run. One that will not go now is tried again at the next share.
+    device.deleteCachedPdfs().catch(() => undefined);
+    return storage;
+  });
+  const queue = createStorageQueue(loaded, writeFault => {
+    const storageFault = openFault ?? writeFault;
+    if (storageFault !== get().storageFault) {
+      set({ storageFault });
+    }
+  });
+  device.watchAccessibility(set);
+
+  const context: ActionContext = {
+    get,
+    set,
+    loaded,
+    queue,
+    device,
+    now,
+    newId,
+  };
+  return {
+    ...store,
+    deviceLanguage: device.language,
+    textScale: device.textScale,
+    actions: {
+      ...createExamActions(context),
+      ...createHistoryActions(context),
+      ...createChecklistActions(context),
+      ...createShareActions(context),
+      announce: device.announce,
+      keepAwake: device.keepAwake,
+      changeSettings(change) {
+        chosen = { ...chosen, ...change };
+        showSettings();
+        queue.save('settings', storage => storage.saveSettings(chosen));
+      },
+      settled: () => queue.run(async () => undefined),
+    },
+  };
+}

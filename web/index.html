@@ -1,0 +1,52 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>Stroke Scale Assessment</title>
+    <link rel="icon" href="data:," />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/PublicSans-Regular.ttf"
+    />
+    <link
+      rel="preload"
+      as="font"
+      crossorigin
+      href="../assets/fonts/PublicSans-Bold.ttf"
+    />
+    <style>
+      @font-face {
+        font-family: PublicSans-Regular;
+        src: url('../assets/fonts/PublicSans-Regular.ttf');
+      }
+      @font-face {
+        font-family: PublicSans-Bold;
+        src: url('../assets/fonts/PublicSans-Bold.ttf');
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-tap-highlight-color: transparent;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./main.js"></script>
+  </body>
+</html>
