@@ -1,6 +1,10 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StatusBar, useColorScheme, View } from 'react-native';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+  SafeAreaView,
+} from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { layout } from './components/layout';
 import { PALETTES } from './components/theme';
@@ -14,6 +18,12 @@ import type { AppStore } from './state/store';
 const Navigation = deferred(
   async () => (await import('./Navigation')).Navigation,
 );
+
+// Without metrics to start from, the provider draws nothing until it has measured.
+const UNMEASURED = {
+  insets: { top: 0, right: 0, bottom: 0, left: 0 },
+  frame: { x: 0, y: 0, width: 0, height: 0 },
+};
 
 export function App({ store }: { readonly store: AppStore }): ReactElement {
   const settings = useStore(store, state => state.settings !== null);
@@ -39,7 +49,7 @@ export function App({ store }: { readonly store: AppStore }): ReactElement {
       <LanguageContext value={language}>
         <ThemeContext value={theme}>
           <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-          <SafeAreaProvider>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics ?? UNMEASURED}>
             <SafeAreaView
               edges={['top', 'left', 'right']}
               style={[layout.fill, { backgroundColor: theme.colours.surface }]}

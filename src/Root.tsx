@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import uuid from 'react-native-uuid';
+import { v4 as uuid } from 'react-native-uuid/dist/v4';
 import { App } from './App';
-import { openStorage } from './state/device/openStorage';
 import { systemDevice } from './state/device/systemDevice';
 import { createAppStore } from './state/store';
 
 // Made once for the process, so that the database is opened once however often Android remounts the app.
 const store = createAppStore({
-  openStorage,
+  openStorage: async () =>
+    (await import('./state/device/openStorage')).openStorage(),
   device: systemDevice,
   now: () => new Date().toISOString(),
-  newId: () => uuid.v4(),
+  newId: () => uuid(),
 });
 
 /** The app on the real device. */

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { SPACE, type BandColour, type Preset } from './theme';
@@ -13,7 +13,7 @@ interface Props {
   readonly testID?: string;
 }
 
-export function BandChip({
+export const BandChip = memo(function Chip({
   band,
   label,
   provisional,
@@ -38,7 +38,7 @@ export function BandChip({
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chip: {

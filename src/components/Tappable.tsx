@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -28,10 +28,14 @@ export function Tappable({
   ...rest
 }: TappableProps): ReactElement {
   const control = useRef(null);
+  // Pressable's own state would also render at every change of focus or hover.
+  const [pressed, setPressed] = useState(false);
   return (
     <Pressable
       role={role}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      style={[styles.target, style, pressed && styles.pressed]}
+      onPressIn={() => setPressed(true)}
+      onPressOut={() => setPressed(false)}
       onPress={({ nativeEvent, timeStamp }) => {
         if (
           admitPress(
@@ -53,6 +57,6 @@ export function Tappable({
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, minWidth: TARGET },
+  target: { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
   pressed: { opacity: 0.6 },
 });

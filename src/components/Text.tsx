@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import {
   Text as NativeText,
   type TextProps,
@@ -12,7 +12,7 @@ interface Props extends TextProps {
   readonly colour?: Colour;
 }
 
-export function Text({
+export const Text = memo(function ThemedText({
   preset = 'body',
   colour = 'text',
   style,
@@ -27,7 +27,7 @@ export function Text({
       {...rest}
     />
   );
-}
+});
 
 function styleEach<Key extends string, Value>(
   record: Readonly<Record<Key, Value>>,

@@ -1,6 +1,6 @@
 import { createContext, useContext, type Context } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
+
 import type { AppState } from './AppState';
 import { WORDS, type Words } from './i18n/words';
 import type { Answers } from './rules/answers';
@@ -19,11 +19,11 @@ export function useAppStore(): AppStore {
   return store;
 }
 
-/** Renders again only when the selected value, or one of its fields, changes. */
+/** Renders again only when the selected value changes, so select no new object. */
 export function useApp<Selected>(
   select: (state: AppState) => Selected,
 ): Selected {
-  return useStore(useAppStore(), useShallow(select));
+  return useStore(useAppStore(), select);
 }
 
 const NO_ANSWERS: Answers = {};

@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { SPACE, type Colour } from '../../components/theme';
 import { themedStyles } from '../../components/ThemeContext';
 import { useAnswers, useWords } from '../../state/hooks';
-import { isAnswered, scoreOf } from '../../state/rules/answers';
+import { isAnswered, scoreOf, type Answers } from '../../state/rules/answers';
 import { ITEM_CODES, type ItemCode } from '../../state/rules/items';
 import { noteFor } from '../../state/rules/notes';
 
@@ -45,6 +45,21 @@ const MARK_COLOURS: Readonly<Record<Look, Colour>> = {
   noted: 'onAccent',
 };
 
+const UNANSWERED_MARKS: Readonly<Partial<Record<Look, string>>> = {
+  open: '–',
+  missing: '?',
+};
+
+function lookOf(answers: Answers, code: ItemCode, showMissing: boolean): Look {
+  if (!isAnswered(answers[code])) {
+    return answers[code] || showMissing ? 'missing' : 'open';
+  }
+  if (noteFor(answers, code)) {
+    return 'noted';
+  }
+  return scoreOf(answers[code]) ? 'deficit' : 'zero';
+}
+
 const Cell = memo(function StripCell({
   code,
 }: {
@@ -52,19 +67,12 @@ const Cell = memo(function StripCell({
 }): ReactElement {
   const styles = useStyles();
   const { untestableShort } = useWords().exam;
-  const [mark, look] = useAnswers(
-    (answers, { showMissing }): [string, Look] => {
-      const score = scoreOf(answers[code]);
-      if (!isAnswered(answers[code])) {
-        return answers[code] || showMissing ? ['?', 'missing'] : ['–', 'open'];
-      }
-      const plain = score ? 'deficit' : 'zero';
-      return [
-        String(score ?? untestableShort),
-        noteFor(answers, code) ? 'noted' : plain,
-      ];
-    },
+  const answer = useAnswers(answers => answers[code]);
+  const look = useAnswers((answers, { showMissing }) =>
+    lookOf(answers, code, showMissing),
   );
+  const answeredMark = String(scoreOf(answer) ?? untestableShort);
+  const mark = UNANSWERED_MARKS[look] ?? answeredMark;
   return (
     <View aria-hidden style={styles.cell}>
       <Text preset="cellCode" colour="muted" style={styles.centred}>

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Disclosure } from '../../components/Disclosure';
@@ -106,21 +106,30 @@ function CrossItemNote({
   ) : null;
 }
 
+/** Hidden rather than absent: adding it at each first answer laid the whole list out again. */
 function ClearButton({
   item: { code, title },
   guide,
-}: Pick<Props, 'item' | 'guide'>): ReactElement | null {
+}: Pick<Props, 'item' | 'guide'>): ReactElement {
+  const styles = useStyles();
   const { clear } = useWords().exam;
-  return useAnswers(answers => answers[code] !== undefined) ? (
+  // Deferred, because the frame that shows the answer need not wait for this.
+  const hidden = useDeferredValue(
+    useAnswers(answers => answers[code] === undefined),
+  );
+  return (
     <Button
-      testID={`clear-${code}`}
+      testID={hidden ? undefined : `clear-${code}`}
       kind="quiet"
       guard="any"
       label={clear}
       aria-label={`${clear}: ${title}`}
+      aria-hidden={hidden}
+      disabled={hidden}
+      style={hidden && styles.hidden}
       onPress={() => guide.answer({ type: 'clear', code })}
     />
-  ) : null;
+  );
 }
 
 const useStyles = themedStyles(({ colours }) => ({
@@ -134,5 +143,6 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   missing: { borderColor: colours.danger },
+  hidden: { opacity: 0 },
   tools: { marginTop: -SPACE.xs },
 }));

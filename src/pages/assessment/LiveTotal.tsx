@@ -6,7 +6,7 @@ import { SPACE } from '../../components/theme';
 import type { AppState } from '../../state/AppState';
 import { bandText } from '../../state/content/bands';
 import { SCALE } from '../../state/content/scale';
-import { useAnswers, useLanguage, useWords } from '../../state/hooks';
+import { useAnswers, useApp, useLanguage, useWords } from '../../state/hooks';
 import { WORDS } from '../../state/i18n/words';
 import { isComa, scoreOf, type Answers } from '../../state/rules/answers';
 import { ITEM_CODES } from '../../state/rules/items';
@@ -48,22 +48,12 @@ function alertLine(
 export function LiveTotal(): ReactElement {
   const words = useWords();
   const language = useLanguage();
-  const {
-    total,
-    answered,
-    complete,
-    hasUntestable,
-    band,
-    bandIsCertain,
-    status,
-    alert,
-    showMissing,
-  } = useAnswers((answers, state) => ({
-    ...summarise(answers),
-    status: statusLine(answers, state, language),
-    alert: alertLine(answers, state, language),
-    showMissing: state.showMissing,
-  }));
+  const answers = useAnswers(all => all);
+  const status = useAnswers((all, state) => statusLine(all, state, language));
+  const alert = useAnswers((all, state) => alertLine(all, state, language));
+  const showMissing = useApp(state => state.showMissing);
+  const { total, answered, complete, hasUntestable, band, bandIsCertain } =
+    summarise(answers);
   const { label } = bandText(band, language);
   const bandLabel = bandIsCertain
     ? label
