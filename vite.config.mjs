@@ -1,5 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
@@ -51,6 +52,17 @@ const dropFirefoxRule = patch(
   '',
 );
 
+// An update waits until every tab has closed, so that it never lands in the middle of an exam.
+const offlineCache = VitePWA({
+  injectRegister: 'inline',
+  manifest: false,
+  workbox: {
+    globPatterns: ['**/*.{html,js,wasm,ttf,png}'],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+  },
+});
+
 export default defineConfig({
   root: 'web',
   base: './',
@@ -69,7 +81,7 @@ export default defineConfig({
     ],
   },
   oxc: { jsx: { runtime: 'automatic' } },
-  plugins: [worklets, dropFirefoxRule],
+  plugins: [worklets, dropFirefoxRule, offlineCache],
   worker: { format: 'es', plugins: () => [keepDatabaseOnFailure] },
   build: {
     outDir: '../dist/web',

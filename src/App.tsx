@@ -1,5 +1,5 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { StatusBar, useColorScheme, View } from 'react-native';
+import { PixelRatio, StatusBar, useColorScheme, View } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -37,6 +37,7 @@ export function App({ store }: { readonly store: AppStore }): ReactElement {
     () => ({
       colours: PALETTES[dark ? 'dark' : 'light'],
       textScale: store.textScale,
+      textSize: store.textScale * PixelRatio.getFontScale(),
     }),
     [dark, store],
   );

@@ -4,7 +4,7 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ComponentType, type ReactElement } from 'react';
 import { useTheme } from './components/ThemeContext';
 import { deferred } from './pages/deferred';
 import { HomePage } from './pages/home/HomePage';
@@ -22,7 +22,28 @@ const PAGES = {
   Result: deferred(
     async () => (await import('./pages/result/ResultPage')).ResultPage,
   ),
+  Contraindications: deferred(
+    async () =>
+      (await import('./pages/ContraindicationsPage')).ContraindicationsPage,
+  ),
+  Contraindication: deferred(
+    async () =>
+      (await import('./pages/ContraindicationPage')).ContraindicationPage,
+  ),
+  Checklist: deferred(
+    async () => (await import('./pages/checklist/ChecklistPage')).ChecklistPage,
+  ),
+  About: deferred(async () => (await import('./pages/AboutPage')).AboutPage),
+  History: deferred(
+    async () => (await import('./pages/history/HistoryPage')).HistoryPage,
+  ),
+  Picture: deferred(
+    async () => (await import('./pages/picture/PicturePage')).PicturePage,
+  ),
 };
+
+// A sideways drag there pans the picture, or is a jolt in the middle of an exam.
+const NO_SWIPE_BACK: readonly (keyof Routes)[] = ['Assessment', 'Picture'];
 
 async function preloadPages(): Promise<void> {
   for (const page of Object.values(PAGES)) {
@@ -58,8 +79,14 @@ export function Navigation(): ReactElement {
         }}
       >
         <Stack.Screen name="Home" component={HomePage} />
-        <Stack.Screen name="Assessment" component={PAGES.Assessment} />
-        <Stack.Screen name="Result" component={PAGES.Result} />
+        {(Object.keys(PAGES) as (keyof typeof PAGES)[]).map(name => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={PAGES[name] as ComponentType}
+            options={{ gestureEnabled: !NO_SWIPE_BACK.includes(name) }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,11 +11,14 @@ export interface Theme {
   readonly colours: Palette;
   /** The user's text size, where the platform does not apply it by itself. */
   readonly textScale: number;
+  /** The user's text size on any platform, for layouts that must make room for it. */
+  readonly textSize: number;
 }
 
 export const ThemeContext: Context<Theme> = createContext<Theme>({
   colours: PALETTES.light,
   textScale: 1,
+  textSize: 1,
 });
 
 export function useTheme(): Theme {

@@ -118,6 +118,7 @@ export type Preset =
   | 'small'
   | 'label'
   | 'patient'
+  | 'banner'
   | 'gaugeTotal'
   | 'gauge'
   | 'gaugeStrong'
@@ -134,7 +135,8 @@ export const TYPE: Readonly<Record<Preset, TypePreset>> = {
   small: { size: 14, lineHeight: 18 },
   label: { size: 14, lineHeight: 18, bold: true },
   patient: { size: 34, lineHeight: 42, bold: true, maxScale: 1.3 },
-  // The exam's header never scrolls away, so it must leave room for the cards.
+  // Bars never scroll away, so they must leave room for the page.
+  banner: { size: 17, lineHeight: 22, bold: true, maxScale: 1.3 },
   gaugeTotal: { size: 48, lineHeight: 56, bold: true, maxScale: 1.15 },
   gauge: { size: 14, lineHeight: 18, maxScale: 1.3 },
   gaugeStrong: { size: 14, lineHeight: 18, bold: true, maxScale: 1.3 },

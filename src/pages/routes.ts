@@ -3,6 +3,7 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import type { PatientCardId } from '../state/content/patientCards';
+import type { Contraindication } from '../state/content/reference';
 
 export type Routes = {
   Home: undefined;
@@ -11,7 +12,7 @@ export type Routes = {
   Result: { examId: string };
   History: undefined;
   Contraindications: undefined;
-  Contraindication: { id: string };
+  Contraindication: Contraindication;
   Checklist:
     | { examId: string; total: number; untestableFlag: string | null }
     | undefined;

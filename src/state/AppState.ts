@@ -6,6 +6,8 @@ import type { StorageFault } from './storage/faults';
 import type { HistoryRow } from './storage/Storage';
 import type { StorageQueue } from './storage/storageQueue';
 
+export type { HistoryRow };
+
 export interface AppState extends Accessibility {
   /** Null until it is known which page comes first. */
   readonly settings: Settings | null;

@@ -1,12 +1,7 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Keyboard, KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ActionsLayout } from '../../components/ActionsLayout';
 import { layout } from '../../components/layout';
 import type { PatientCardId } from '../../state/content/patientCards';
 import { useAppStore, useWords } from '../../state/hooks';
@@ -14,7 +9,7 @@ import type { ItemCode } from '../../state/rules/items';
 import { ConfirmDialog } from '../ConfirmDialog';
 import type { PageProps } from '../routes';
 import { CardList } from './CardList';
-import { ExamActions } from './ExamActions';
+import { ExamButtons } from './ExamButtons';
 import { ExamHeader } from './ExamHeader';
 import { Overview } from './Overview';
 import { useCardScroller } from './useCardScroller';
@@ -29,9 +24,6 @@ export function AssessmentPage({
   const scroller = useCardScroller();
   const guide = useGuide(scroller);
   const [sheet, setSheet] = useState<'overview' | 'restart' | null>(null);
-  const { width, height } = useWindowDimensions();
-  // A phone on its side has no height for a footer and a two-row header.
-  const sideways = width >= 560 && height < 480;
 
   const closeSheet = (): void => setSheet(null);
   const showCard = useCallback(
@@ -67,21 +59,20 @@ export function AssessmentPage({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      keyboardVerticalOffset={useSafeAreaFrame().y}
+      keyboardVerticalOffset={useSafeAreaInsets().top}
       style={layout.fill}
     >
-      <ExamHeader
-        sideways={sideways}
-        onOpenOverview={() => openSheet('overview')}
-      />
-      <View style={[layout.fill, sideways && styles.sideways]}>
+      <ExamHeader onOpenOverview={() => openSheet('overview')} />
+      <ActionsLayout
+        actions={
+          <ExamButtons
+            onRestart={() => openSheet('restart')}
+            onFinish={finish}
+          />
+        }
+      >
         <CardList scroller={scroller} guide={guide} onShowCard={showCard} />
-        <ExamActions
-          sideways={sideways}
-          onRestart={() => openSheet('restart')}
-          onFinish={finish}
-        />
-      </View>
+      </ActionsLayout>
       {sheet === 'overview' && (
         <Overview onChoose={jumpTo} onClose={closeSheet} />
       )}
@@ -97,5 +88,3 @@ export function AssessmentPage({
     </KeyboardAvoidingView>
   );
 }
-
-const styles = StyleSheet.create({ sideways: { flexDirection: 'row' } });

@@ -10,13 +10,9 @@ import { HoldTimer } from './HoldTimer';
 
 interface Props {
   readonly item: ItemDefinition;
-  readonly missing: boolean;
 }
 
-export function CardHeading({
-  item: { code, title },
-  missing,
-}: Props): ReactElement {
+export function CardHeading({ item: { code, title } }: Props): ReactElement {
   const styles = useStyles();
   const words = useWords().exam;
   const limb = LIMB_OF[code];
@@ -26,9 +22,6 @@ export function CardHeading({
         <Text preset="title" role="heading">
           <Text preset="title" colour="accent">{`${code}  `}</Text>
           {title}
-          {missing && (
-            <Text preset="label" colour="danger">{`  ${words.notScored}`}</Text>
-          )}
         </Text>
         {limb && (
           // Filled for one side and outlined for the other, so that the pair never look alike.
@@ -46,14 +39,19 @@ export function CardHeading({
   );
 }
 
-const useStyles = themedStyles(({ colours }) => ({
+const useStyles = themedStyles(({ colours, textSize }) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.s,
   },
-  titles: { flexGrow: 1, maxWidth: '100%', alignItems: 'flex-start', gap: 2 },
+  titles: {
+    flex: 1,
+    minWidth: 160 * textSize,
+    alignItems: 'flex-start',
+    gap: 2,
+  },
   side: {
     paddingHorizontal: 6,
     paddingVertical: 1,

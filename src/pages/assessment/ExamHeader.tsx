@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import { layout } from '../../components/layout';
 import { SPACE } from '../../components/theme';
 import { themedStyles } from '../../components/ThemeContext';
+import { useSideways } from '../../components/useSideways';
 import { BackButton } from '../BackButton';
 import { AnswerStrip } from './AnswerStrip';
 import { LiveTotal } from './LiveTotal';
 
 interface Props {
-  readonly sideways: boolean;
   readonly onOpenOverview: () => void;
 }
 
-export function ExamHeader({ sideways, onOpenOverview }: Props): ReactElement {
+export function ExamHeader({ onOpenOverview }: Props): ReactElement {
   const styles = useStyles();
+  const sideways = useSideways();
   return (
     <View style={styles.bar}>
       <View style={sideways ? styles.row : layout.column}>

@@ -44,7 +44,17 @@ export const ItemCard = memo(function Card({
       collapsable={false}
       style={[styles.card, missing && styles.missing]}
     >
-      <CardHeading item={item} missing={missing} />
+      <CardHeading item={item} />
+      {missing && (
+        <Text
+          testID={`missing-${code}`}
+          preset="cellMark"
+          colour="onAccent"
+          style={styles.missingTab}
+        >
+          {words.notScored}
+        </Text>
+      )}
       <Text>{item.prompt}</Text>
       <Advice item={item} />
       {item.images.length > 0 && (
@@ -143,6 +153,17 @@ const useStyles = themedStyles(({ colours }) => ({
     backgroundColor: colours.surface,
   },
   missing: { borderColor: colours.danger },
+  // Sits on the border, so that answering moves nothing.
+  missingTab: {
+    position: 'absolute',
+    top: -10,
+    right: SPACE.m,
+    paddingHorizontal: SPACE.s,
+    lineHeight: 18,
+    borderRadius: 4,
+    overflow: 'hidden',
+    backgroundColor: colours.danger,
+  },
   hidden: { opacity: 0 },
   tools: { marginTop: -SPACE.xs },
 }));

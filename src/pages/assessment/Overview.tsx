@@ -65,13 +65,13 @@ export function Overview({ onChoose, onClose }: Props): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ colours, textScale }) => ({
+const useStyles = themedStyles(({ colours, textSize }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   cell: {
     flexGrow: 1,
     flexBasis: '45%',
     minHeight: 52,
-    minWidth: 120 * textScale,
+    minWidth: 120 * textSize,
   },
   tile: {
     flexDirection: 'row',

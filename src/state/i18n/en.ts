@@ -126,8 +126,8 @@ export const en = {
     deleteLabel: (exam: string): string => `Delete: ${exam}`,
     deleteTitle: 'Delete this assessment?',
     deleteBody: (exam: string): string => `${exam}. This cannot be undone.`,
-    deleteFailed:
-      'Storage refused the delete, so nothing was removed. Try again.',
+    deleteFailedTitle: 'Nothing was deleted',
+    deleteFailed: 'Storage refused the change. Try again, or reopen the app.',
     deleteAll: 'Delete all',
     deleteAllTitle: 'Delete all assessments?',
     deleteAllBody:
@@ -150,7 +150,7 @@ export const en = {
     met: 'Criteria met',
     notMet: (criteria: string): string => `Not met: ${criteria}`,
     incomplete: 'Incomplete',
-    fromTotal: (total: string): string => `Set by this exam’s total: ${total}`,
+    fromTotal: (total: number): string => `Set by this exam’s total: ${total}`,
     saved: 'Each answer is saved with this exam.',
     notSaved:
       'These answers are not saved. To keep a checklist, open it from a result.',

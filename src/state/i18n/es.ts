@@ -132,8 +132,9 @@ export const es: typeof en = {
     deleteLabel: exam => `Eliminar: ${exam}`,
     deleteTitle: '¿Eliminar esta evaluación?',
     deleteBody: exam => `${exam}. No se puede deshacer.`,
+    deleteFailedTitle: 'No se eliminó nada',
     deleteFailed:
-      'El almacenamiento rechazó la operación y no se eliminó nada. Reinténtelo.',
+      'El almacenamiento rechazó el cambio. Reinténtelo o vuelva a abrir la aplicación.',
     deleteAll: 'Eliminar todo',
     deleteAllTitle: '¿Eliminar todas las evaluaciones?',
     deleteAllBody:
@@ -151,7 +152,7 @@ export const es: typeof en = {
   },
   checklist: {
     title: 'Criterios de trombectomía',
-    answers: { yes: 'Sí', no: 'No', unknown: 'Se ignora' },
+    answers: { yes: 'Sí', no: 'No', unknown: 'No se sabe' },
     info: 'Más información',
     met: 'Criterios cumplidos',
     notMet: criteria => `No se cumple: ${criteria}`,

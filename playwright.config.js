@@ -1,0 +1,30 @@
+const { defineConfig } = require('@playwright/test');
+const findChromium = require('./scripts/lib/findChromium.cjs');
+
+const PORT = 4371;
+
+module.exports = defineConfig({
+  testDir: 'tests/browser',
+  testMatch: '*.spec.ts',
+  fullyParallel: true,
+  // The tests mostly wait out the app's guard against repeated taps.
+  workers: '100%',
+  timeout: 180000,
+  expect: { timeout: 10000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${PORT}`,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    actionTimeout: 15000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    command: `npx vite preview --port ${PORT} --strictPort`,
+    port: PORT,
+  },
+});

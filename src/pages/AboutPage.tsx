@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { Choices } from '../components/Choices';
+import { Panel } from '../components/Panel';
+import { ScrollBody } from '../components/ScrollBody';
+import { Text } from '../components/Text';
+import { APP_VERSION } from '../state/appVersion';
+import { CONTENT_VERSION } from '../state/content/bands';
+import { SCALE } from '../state/content/scale';
+import { useActions, useLanguage, useWords } from '../state/hooks';
+import { DisclaimerPanel } from './DisclaimerPanel';
+import { SourcesPanel } from './SourcesPanel';
+import { TitleBar } from './TitleBar';
+
+// Each in its own language, so that it can be found from the other.
+const LANGUAGE_CHOICES = [
+  { value: 'en', label: 'English', testID: 'language-en' },
+  { value: 'es', label: 'Español', testID: 'language-es' },
+] as const;
+
+export function AboutPage(): ReactElement {
+  const words = useWords();
+  const language = useLanguage();
+  const { changeSettings } = useActions();
+  return (
+    <>
+      <TitleBar title={words.about.title} />
+      <ScrollBody>
+        <Panel heading={words.about.language}>
+          <Choices
+            label={words.about.language}
+            choices={LANGUAGE_CHOICES}
+            chosen={language}
+            onChoose={chosen => changeSettings({ language: chosen })}
+          />
+          <Text preset="small" colour="muted">
+            {words.about.translation}
+          </Text>
+        </Panel>
+        <DisclaimerPanel heading={words.about.notice} />
+        <Panel heading={words.appName}>
+          <Text>{words.about.appVersion(APP_VERSION)}</Text>
+          <Text>{words.contentVersion(CONTENT_VERSION)}</Text>
+          <Text preset="small" colour="muted">
+            {SCALE[language].credit}
+          </Text>
+          <Text preset="small" colour="muted">
+            {words.about.font}
+          </Text>
+        </Panel>
+        <SourcesPanel />
+      </ScrollBody>
+    </>
+  );
+}

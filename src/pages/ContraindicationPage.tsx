@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Bullets } from '../components/Bullets';
+import { Panel } from '../components/Panel';
+import { ScrollBody } from '../components/ScrollBody';
+import { Text } from '../components/Text';
+import { useWords } from '../state/hooks';
+import type { PageProps } from './routes';
+import { SourcesPanel } from './SourcesPanel';
+import { TitleBar } from './TitleBar';
+
+export function ContraindicationPage({
+  route: { params: row },
+}: PageProps<'Contraindication'>): ReactElement {
+  const words = useWords().contraindications;
+  return (
+    <>
+      <TitleBar title={row.title} />
+      <ScrollBody>
+        {(['threshold', 'guidelineClass', 'rationale'] as const).map(part => (
+          <Panel key={part} heading={words[part]}>
+            <Text>{row[part]}</Text>
+          </Panel>
+        ))}
+        {(['management', 'alternatives'] as const).map(part => (
+          <Panel key={part} testID={part} heading={words[part]}>
+            <Bullets lines={row[part]} />
+          </Panel>
+        ))}
+        <SourcesPanel ids={row.sources} />
+      </ScrollBody>
+    </>
+  );
+}

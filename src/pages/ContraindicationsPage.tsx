@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { Bullets } from '../components/Bullets';
+import { LinkRow } from '../components/LinkRow';
+import { Notice } from '../components/Notice';
+import { Panel } from '../components/Panel';
+import { ScrollBody } from '../components/ScrollBody';
+import { CONTRAINDICATIONS } from '../state/content/reference';
+import { useLanguage, useWords } from '../state/hooks';
+import type { PageProps } from './routes';
+import { TitleBar } from './TitleBar';
+
+export function ContraindicationsPage({
+  navigation,
+}: PageProps<'Contraindications'>): ReactElement {
+  const { intro, rows, omissions } = CONTRAINDICATIONS[useLanguage()];
+  return (
+    <>
+      <TitleBar title={useWords().contraindications.title} />
+      <ScrollBody>
+        <Notice tone="accent" text={intro} />
+        <Panel rows>
+          {rows.map(row => (
+            <LinkRow
+              key={row.id}
+              testID="contraindication-row"
+              label={row.title}
+              detail={row.classLabel}
+              onPress={() => navigation.navigate('Contraindication', row)}
+            />
+          ))}
+        </Panel>
+        <Notice tone="caution" heading={omissions.title}>
+          <Bullets preset="small" lines={omissions.lines} />
+        </Notice>
+      </ScrollBody>
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { Bullets } from '../components/Bullets';
+import { Panel } from '../components/Panel';
+import { Text } from '../components/Text';
+import { CONTENT_VERSION } from '../state/content/bands';
+import { citations } from '../state/content/reference';
+import { useWords } from '../state/hooks';
+
+export function SourcesPanel({
+  ids,
+}: {
+  readonly ids?: readonly string[];
+}): ReactElement {
+  const words = useWords();
+  return (
+    <Panel testID="sources" heading={words.sources}>
+      <Bullets preset="small" lines={citations(ids)} />
+      <Text preset="small" colour="muted">
+        {words.contentVersion(CONTENT_VERSION)}
+      </Text>
+    </Panel>
+  );
+}

@@ -1,0 +1,115 @@
+import { type ReactElement } from 'react';
+import { Image, View } from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { themedStyles } from '../../components/ThemeContext';
+import type { Picture } from '../../state/content/patientCards';
+import {
+  DOUBLE_TAP_ZOOM,
+  MIN_ZOOM,
+  panBy,
+  zoomTo,
+  type Size,
+  type Stage,
+  type Zoom,
+} from './zoom';
+
+interface Props {
+  readonly picture: Picture;
+  readonly label: string;
+  readonly stage: Stage;
+  readonly zoom: SharedValue<Zoom>;
+  readonly onFrame: (frame: Size) => void;
+}
+
+export function ZoomablePicture({
+  picture,
+  label,
+  stage,
+  zoom,
+  onFrame,
+}: Props): ReactElement {
+  const styles = useStyles();
+  const pinch = usePinchGesture({
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      zoom.set(
+        zoomTo(
+          zoom.get(),
+          zoom.get().scale * scaleChange,
+          focalX,
+          focalY,
+          stage,
+        ),
+      ),
+  });
+  const pan = usePanGesture({
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) =>
+      zoom.set(panBy(zoom.get(), changeX, changeY, stage)),
+  });
+  const doubleTap = useTapGesture({
+    numberOfTaps: 2,
+    maxDistance: 24,
+    onActivate: ({ x, y }) =>
+      zoom.set(
+        zoomTo(
+          zoom.get(),
+          zoom.get().scale > MIN_ZOOM ? MIN_ZOOM : DOUBLE_TAP_ZOOM,
+          x,
+          y,
+          stage,
+        ),
+      ),
+  });
+  const gestures = useSimultaneousGestures(pinch, pan, doubleTap);
+  const transform = useAnimatedStyle(() => {
+    const { x, y, scale } = zoom.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureHandlerRootView>
+      <GestureDetector gesture={gestures}>
+        <View
+          testID="picture-frame"
+          collapsable={false}
+          style={styles.frame}
+          onLayout={({ nativeEvent }) => onFrame(nativeEvent.layout)}
+        >
+          <Animated.View testID="picture" style={[stage.picture, transform]}>
+            {/* Decoded at full size, to stay sharp at 5x. */}
+            <Image
+              source={picture.image}
+              alt={label}
+              resizeMode="contain"
+              resizeMethod="none"
+              fadeDuration={0}
+              style={styles.image}
+            />
+          </Animated.View>
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const useStyles = themedStyles(({ colours }) => ({
+  frame: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: colours.paper,
+  },
+  image: { width: '100%', height: '100%' },
+}));
