@@ -59,6 +59,8 @@ const offlineCache = VitePWA({
   workbox: {
     globPatterns: ['**/*.{html,js,wasm,ttf,png}'],
     clientsClaim: true,
+    // The app has one address, so any other is left to the server.
+    navigateFallback: null,
     inlineWorkboxRuntime: true,
   },
 });

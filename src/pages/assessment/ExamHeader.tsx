@@ -16,7 +16,7 @@ export function ExamHeader({ onOpenOverview }: Props): ReactElement {
   const styles = useStyles();
   const sideways = useSideways();
   return (
-    <View style={styles.bar}>
+    <View testID="exam-header" style={styles.bar}>
       <View style={sideways ? styles.row : layout.column}>
         <View style={[styles.row, sideways && layout.fill]}>
           <BackButton />

@@ -14,8 +14,10 @@ export async function transact(
   const rollBack = (): Promise<unknown> =>
     // SQLite may have rolled back by itself, and the first error is the one that names the cause.
     database.execute('ROLLBACK').catch(() => undefined);
+  const begin = (): Promise<unknown> => database.execute('BEGIN IMMEDIATE');
   try {
-    await database.execute('BEGIN IMMEDIATE');
+    // A disk that failed a write may have failed its rollback too, and left that transaction open.
+    await begin().catch(() => rollBack().then(begin));
     for (const [sql, values] of statements) {
       await database.execute(sql, values);
     }

@@ -1,0 +1,39 @@
+import { CHECKLIST } from '../../src/state/content/reference';
+import { answersFromTotal, outcomeOf } from '../../src/state/rules/checklist';
+
+const { criteria } = CHECKLIST.en;
+
+test('all 729 sets of answers give the right outcome', () => {
+  // In base 3, with yes 0, unknown 1 and no 2, the highest digit decides.
+  const sets = Array.from({ length: 729 }, (_, number) =>
+    [...number.toString(3).padStart(6, '0')].map(Number),
+  );
+  const outcomes = sets.map(digits =>
+    outcomeOf(
+      criteria,
+      Object.fromEntries(
+        criteria.map(({ id }, place) => [
+          id,
+          ['yes', 'unknown', 'no'][digits[place]],
+        ]),
+      ),
+    ),
+  );
+  expect(outcomes).toEqual(
+    sets.map(digits => ['met', 'incomplete', 'not_met'][Math.max(...digits)]),
+  );
+  expect(outcomes.filter(outcome => outcome === 'incomplete')).toHaveLength(63);
+});
+
+test('a missing answer is unknown', () => {
+  expect(outcomeOf(criteria, { site: 'yes' })).toBe('incomplete');
+});
+
+test.each([
+  [0, 'no'],
+  [5, 'no'],
+  [6, 'yes'],
+  [42, 'yes'],
+])('a total of %i answers the score criterion %s', (total, score) => {
+  expect(answersFromTotal(criteria, total)).toEqual({ score });
+});
