@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { RepeatGuard } from './repeatedPress';
+
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { RADIUS, SPACE } from './theme';
@@ -16,7 +16,6 @@ interface Props<Value extends string> {
   readonly chosen: string;
   readonly onChoose: (value: Value) => void;
   readonly locked?: boolean;
-  readonly guard?: RepeatGuard;
 }
 
 /** A few short radio choices side by side. */
@@ -26,7 +25,6 @@ export function Choices<Value extends string>({
   chosen,
   onChoose,
   locked,
-  guard,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   return (
@@ -41,7 +39,7 @@ export function Choices<Value extends string>({
             role="radio"
             aria-checked={isChosen}
             disabled={locked}
-            guard={guard}
+            guard="any"
             style={[
               styles.choice,
               locked && styles.locked,

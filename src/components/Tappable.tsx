@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { admitPress, type RepeatGuard } from './repeatedPress';
-import { TARGET } from './theme';
+import { PALETTES, TARGET } from './theme';
 
 export interface TappableProps extends Omit<
   PressableProps,
@@ -37,17 +37,9 @@ export function Tappable({
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
       onPress={({ nativeEvent, timeStamp }) => {
-        if (
-          admitPress(
-            {
-              control,
-              x: nativeEvent.pageX,
-              y: nativeEvent.pageY,
-              time: timeStamp,
-            },
-            guard,
-          )
-        ) {
+        // A key press in a browser brings no nativeEvent.
+        const { pageX: x, pageY: y } = nativeEvent ?? { pageX: 0, pageY: 0 };
+        if (admitPress({ control, x, y, time: timeStamp }, guard)) {
           onPress();
         }
       }}
@@ -58,5 +50,12 @@ export function Tappable({
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET, userSelect: 'none' },
-  pressed: { opacity: 0.6 },
+  // The edge shows on a control that has nothing in it to fade.
+  pressed: {
+    opacity: 0.6,
+    outlineWidth: 2,
+    outlineStyle: 'solid',
+    outlineColor: PALETTES.light.outline,
+    outlineOffset: -2,
+  },
 });

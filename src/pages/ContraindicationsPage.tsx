@@ -23,6 +23,7 @@ export function ContraindicationsPage({
             <LinkRow
               key={row.id}
               testID="contraindication-row"
+              guard="any"
               label={row.title}
               detail={row.classLabel}
               onPress={() => navigation.navigate('Contraindication', row)}

@@ -75,7 +75,7 @@ test('Acceptance check 5: Untestable item', async ({ app, page }) => {
 });
 
 test('Acceptance check 6: Picture zoom', async ({ app }) => {
-  await app.begin({ 8: 0 });
+  await app.tap('home-new', 'overview-open', 'overview-9');
   const place = await app.scrollTop();
   await app.tap('picture-scene');
   const box = () => app.id('picture').boundingBox();

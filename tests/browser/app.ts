@@ -93,6 +93,7 @@ export function drive(page) {
         });
       await send('touchStart', from);
       for (let step = 1; to && step <= 12; step += 1) {
+        await page.waitForTimeout(20);
         const between = (finger, axis) =>
           from[finger][axis] +
           ((to[finger][axis] - from[finger][axis]) * step) / 12;
@@ -105,6 +106,7 @@ export function drive(page) {
         );
       }
       await send('touchEnd', []);
+      await page.waitForTimeout(to ? 400 : 0);
     },
     async expectHeader(total, answered) {
       await expect(id('total')).toHaveText(String(total));

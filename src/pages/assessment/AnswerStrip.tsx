@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Chevron } from '../../components/Chevron';
 import { Tappable } from '../../components/Tappable';
 import { Text } from '../../components/Text';
-import { SPACE, type Colour } from '../../components/theme';
+import { SPACE, TARGET, type Colour } from '../../components/theme';
 import { themedStyles } from '../../components/ThemeContext';
 import { useAnswers, useWords } from '../../state/hooks';
 import { isAnswered, scoreOf, type Answers } from '../../state/rules/answers';
@@ -19,19 +19,20 @@ interface Props {
 export function AnswerStrip({ onPress, style }: Props): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable
-      testID="overview-open"
-      aria-label={useWords().exam.overview}
-      style={[styles.strip, style]}
-      onPress={onPress}
-    >
+    <View style={[styles.strip, style]}>
       {ITEM_CODES.map(code => (
         <Cell key={code} code={code} />
       ))}
       <View style={styles.opener}>
         <Chevron towards="down" />
       </View>
-    </Tappable>
+      <Tappable
+        testID="overview-open"
+        aria-label={useWords().exam.overview}
+        style={styles.cover}
+        onPress={onPress}
+      />
+    </View>
   );
 }
 
@@ -91,7 +92,10 @@ const Cell = memo(function StripCell({
 });
 
 const useStyles = themedStyles(({ colours }) => ({
+  // Lies over the cells, so that a screen reader meets one button and not thirty fragments.
+  cover: { position: 'absolute', inset: 0 },
   strip: {
+    height: TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

@@ -48,7 +48,7 @@ const useStyles = themedStyles(({ colours, textSize }) => ({
   },
   titles: {
     flex: 1,
-    minWidth: 160 * textSize,
+    minWidth: Math.min(260, 160 * textSize),
     alignItems: 'flex-start',
     gap: 2,
   },

@@ -102,7 +102,7 @@ function Reason({
     <>
       <Choices
         label={words.reason}
-        guard="any"
+
         choices={untestableReasons.map((value, index) => ({
           value,
           label: value,

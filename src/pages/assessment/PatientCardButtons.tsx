@@ -26,7 +26,7 @@ export function PatientCardButtons({ cards, onShow }: Props): ReactElement {
           <Tappable
             key={card}
             testID={`picture-${card}`}
-            aria-label={words[card]}
+
             guard="any"
             style={styles.button}
             onPress={() => onShow(card)}

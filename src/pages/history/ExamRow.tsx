@@ -66,6 +66,7 @@ export const ExamRow = memo(function Row({
           {/* A drag with a mouse ends in a click, which must not open the row. */}
           <Tappable
             testID="history-row"
+            guard="any"
             style={styles.summary}
             onPress={() => offset.get() === 0 && onOpen(row)}
           >
