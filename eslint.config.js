@@ -63,7 +63,6 @@ module.exports = [
     files: ['**/*.{mjs,cjs}', 'tests/**', 'web/**'],
     rules: {
       'no-undef': 'off',
-      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
     },
   },
 ];

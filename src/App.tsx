@@ -1,5 +1,10 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
-import { PixelRatio, StatusBar, useColorScheme, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  PixelRatio,
+  StatusBar,
+  useColorScheme,
+} from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -56,12 +61,13 @@ export function App({ store }: { readonly store: AppStore }): ReactElement {
               style={[layout.fill, { backgroundColor: theme.colours.surface }]}
             >
               <StorageBanner />
-              <View
+              <KeyboardAvoidingView
+                behavior="padding"
                 role="main"
                 style={[layout.fill, { backgroundColor: theme.colours.ground }]}
               >
                 {settings && (accepted ? <Navigation /> : <DisclaimerPage />)}
-              </View>
+              </KeyboardAvoidingView>
             </SafeAreaView>
           </SafeAreaProvider>
         </ThemeContext>

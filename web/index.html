@@ -8,27 +8,27 @@
     />
     <meta name="color-scheme" content="light dark" />
     <title>Stroke Scale Assessment</title>
-    <link rel="icon" href="data:," />
+    <link rel="icon" href="./icon.png" />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../assets/fonts/PublicSans-Regular.ttf"
+      href="../assets/bundled/fonts/PublicSans-Regular.ttf"
     />
     <link
       rel="preload"
       as="font"
       crossorigin
-      href="../assets/fonts/PublicSans-Bold.ttf"
+      href="../assets/bundled/fonts/PublicSans-Bold.ttf"
     />
     <style>
       @font-face {
         font-family: PublicSans-Regular;
-        src: url('../assets/fonts/PublicSans-Regular.ttf');
+        src: url('../assets/bundled/fonts/PublicSans-Regular.ttf');
       }
       @font-face {
         font-family: PublicSans-Bold;
-        src: url('../assets/fonts/PublicSans-Bold.ttf');
+        src: url('../assets/bundled/fonts/PublicSans-Bold.ttf');
       }
       html,
       body,

@@ -4,6 +4,7 @@ import {
   GUIDANCE,
   sheetTotalling,
   zerosBut,
+  zerosWithout,
 } from '../support/scale';
 import { expect, test } from './app';
 
@@ -29,8 +30,7 @@ test('Acceptance check 2: Running total', async ({ app }) => {
 });
 
 test('Acceptance check 3: Finish blocked', async ({ app }) => {
-  const { 4: _facialPalsy, ...fourteen } = zerosBut();
-  await app.begin(fourteen);
+  await app.begin(zerosWithout('4'));
   await app.id('card-11').scrollIntoViewIfNeeded();
   await expect(app.id('finish')).toBeEnabled();
   await app.tap('finish');

@@ -1,5 +1,5 @@
 // Faults seen in other bedside calculators.
-import { GUIDANCE, zerosBut } from '../support/scale';
+import { GUIDANCE, zerosBut, zerosWithout } from '../support/scale';
 import { expect, test } from './app';
 
 test('Case: an untouched form shows no result', async ({ app, page }) => {
@@ -10,8 +10,7 @@ test('Case: an untouched form shows no result', async ({ app, page }) => {
 });
 
 test('Case: a partial exam does not read as a result', async ({ app }) => {
-  const { 11: _extinction, ...fourteen } = zerosBut();
-  await app.begin(fourteen);
+  await app.begin(zerosWithout('11'));
   await app.expectHeader(0, 14);
   await expect(app.id(/^(band|guidance)$/)).toHaveCount(0);
   await app.id('card-1a').scrollIntoViewIfNeeded();

@@ -37,6 +37,11 @@ export const zerosBut = (sheet = {}) => ({
   ...sheet,
 });
 
+export const zerosWithout = missing =>
+  Object.fromEntries(
+    CODES.filter(code => code !== missing).map(code => [code, 0]),
+  );
+
 export function sheetTotalling(total) {
   let left = total;
   return Object.fromEntries(

@@ -1,8 +1,6 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Keyboard } from 'react-native';
 import { ActionsLayout } from '../../components/ActionsLayout';
-import { layout } from '../../components/layout';
 import type { PatientCardId } from '../../state/content/patientCards';
 import { useAppStore, useWords } from '../../state/hooks';
 import type { ItemCode } from '../../state/rules/items';
@@ -57,11 +55,7 @@ export function AssessmentPage({
   }
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={useSafeAreaInsets().top}
-      style={layout.fill}
-    >
+    <>
       <ExamHeader onOpenOverview={() => openSheet('overview')} />
       <ActionsLayout
         actions={
@@ -85,6 +79,6 @@ export function AssessmentPage({
           onCancel={closeSheet}
         />
       )}
-    </KeyboardAvoidingView>
+    </>
   );
 }

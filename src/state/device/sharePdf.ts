@@ -1,8 +1,7 @@
 import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  moveFile,
+  readDir,
+  stat,
+  TemporaryDirectoryPath,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
@@ -10,29 +9,31 @@ import Share from 'react-native-share';
 import type { ShareOutcome } from './Device';
 
 const FILE_NAME = 'stroke-scale-assessment';
-const FOLDER = `${CachesDirectoryPath}/reports`;
-const A4_POINTS = { width: 595, height: 842 };
+// In points. Only iOS reads the padding and colour, and its default paper is beige.
+const A4_PAGE = { width: 595, height: 842, padding: 34, bgColor: '#FFFFFF' };
 
+/** The PDF library writes to the temporary folder, and on Android adds digits to the name. */
 export async function deleteCachedPdfs(): Promise<void> {
-  if (await exists(FOLDER)) {
-    await unlink(FOLDER);
-  }
+  const files = await readDir(TemporaryDirectoryPath);
+  await Promise.all(
+    files
+      .filter(({ name }) => name.startsWith(FILE_NAME))
+      .map(({ path }) => unlink(path)),
+  );
 }
 
 /** The file outlives the call, because on Android the receiver may not have read it yet. */
 export async function sharePdf(html: string): Promise<ShareOutcome> {
   await deleteCachedPdfs();
-  await mkdir(FOLDER);
   const { filePath } = await generatePDF({
     html,
     fileName: FILE_NAME,
-    ...A4_POINTS,
-    bgColor: '#FFFFFF',
+    ...A4_PAGE,
   });
-  const cachedPath = `${FOLDER}/${FILE_NAME}.pdf`;
-  await moveFile(filePath, cachedPath);
+  // Rejects if there is no file: on iOS the library does not notice a failed write.
+  await stat(filePath);
   await Share.open({
-    url: `file://${cachedPath}`,
+    url: `file://${filePath}`,
     type: 'application/pdf',
     failOnCancel: false,
   });

@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">StrokeScale</string>
+    <string name="app_name">Stroke Scale</string>
 </resources>

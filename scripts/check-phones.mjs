@@ -1,0 +1,73 @@
+// All that can be checked for iOS and Android with no SDK: bundles, bytecode, autolinking and codegen.
+import assert from 'node:assert/strict';
+import { execSync } from 'node:child_process';
+import {
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+} from 'node:fs';
+import { ROOT, run } from './lib/run.mjs';
+
+const NATIVE_LIBRARIES = [
+  '@dr.pogodin/react-native-fs',
+  '@op-engineering/op-sqlite',
+  '@sayem314/react-native-keep-awake',
+  'react-native-gesture-handler',
+  'react-native-html-to-pdf',
+  'react-native-reanimated',
+  'react-native-safe-area-context',
+  'react-native-screens',
+  'react-native-share',
+  'react-native-worklets',
+];
+const HERMESC_FOLDERS = {
+  linux: 'linux64-bin',
+  darwin: 'osx-bin',
+  win32: 'win64-bin',
+};
+const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_FOLDERS[process.platform]}/hermesc`;
+
+process.chdir(ROOT);
+rmSync('dist/phones', { recursive: true, force: true });
+const { dependencies } = JSON.parse(execSync('npx react-native config'));
+
+for (const platform of ['ios', 'android']) {
+  const linked = Object.keys(dependencies).filter(
+    name => dependencies[name].platforms[platform],
+  );
+  assert.deepEqual(
+    linked.sort(),
+    NATIVE_LIBRARIES,
+    `The libraries autolinked on ${platform}`,
+  );
+
+  const out = `dist/phones/${platform}`;
+  mkdirSync(out, { recursive: true });
+  run(
+    `npx react-native bundle --platform ${platform} --dev false --minify false --entry-file index.js --bundle-output ${out}/index.js --assets-dest ${out} > ${out}/metro.log`,
+  );
+  run(
+    `"${ROOT}${hermesc}" -O -w -emit-binary -output-source-map -out ${out}/index.hbc ${out}/index.js`,
+  );
+  run(
+    `node node_modules/react-native/scripts/generate-codegen-artifacts.js --path . --targetPlatform ${platform} --outputPath ${out}/codegen > ${out}/codegen.log`,
+  );
+
+  const generated = readdirSync(`${out}/codegen`, { recursive: true }).join(
+    '\n',
+  );
+  for (const library of NATIVE_LIBRARIES) {
+    const { codegenConfig } = JSON.parse(
+      readFileSync(`node_modules/${library}/package.json`),
+    );
+    assert.ok(
+      generated.includes(codegenConfig.name),
+      `Codegen wrote nothing for ${library} on ${platform}`,
+    );
+  }
+  console.log(
+    `${platform}: autolinked, generated, and ${(statSync(`${out}/index.hbc`).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
+}
