@@ -1,12 +1,11 @@
 // Renders the item 9 drawings in assets/art to the PNGs that the app bundles.
 // Run after editing a drawing: node scripts/render-pictures.mjs
 import { mkdir } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { join } from 'node:path';
 import sharp from 'sharp';
+import { ROOT } from './lib/run.mjs';
 
-const root = join(dirname(fileURLToPath(import.meta.url)), '..');
-const outDir = join(root, 'src/state/content/pictures');
+const outDir = join(ROOT, 'src/state/content/pictures');
 
 // The full sizes stay sharp when a card is zoomed to 5x.
 const pictures = [
@@ -19,7 +18,7 @@ const pictures = [
 await mkdir(outDir, { recursive: true });
 
 for (const { svg, png, width, height } of pictures) {
-  const { size } = await sharp(join(root, 'assets/art', `${svg}.svg`))
+  const { size } = await sharp(join(ROOT, 'assets/art', `${svg}.svg`))
     .resize(width, height)
     .flatten({ background: '#fff' })
     .greyscale()

@@ -1,4 +1,4 @@
-import { CODES, zerosBut } from '../support/scale';
+import { CODES, zerosBut, zerosWithout } from '../support/scale';
 import { expect, test } from './app';
 
 const EXAMS = {
@@ -104,6 +104,14 @@ test('the strip and the overview show all 15 answers', async ({ app }) => {
     await expect(app.id(`overview-${code}`)).toBeInViewport({ ratio: 1 });
   }
   await expect(app.id('overview-1a')).toHaveText('1a Level of consciousness1');
+});
+
+test('Resume opens on the first unanswered card', async ({ app }) => {
+  await app.begin(zerosWithout('8'));
+  await app.tap('back', 'home-resume');
+  await expect(app.id('card-8')).toBeInViewport({ ratio: 1 });
+  await app.tap('option-8-0', 'back', 'home-resume');
+  await expect(app.id('guidance')).toBeInViewport({ ratio: 1 });
 });
 
 test('instructions open and close', async ({ app }) => {

@@ -2,7 +2,7 @@ import {
   Fragment,
   memo,
   useDeferredValue,
-  useEffect,
+  useRef,
   useState,
   type ReactElement,
 } from 'react';
@@ -35,7 +35,7 @@ interface Props {
   readonly onShowCard: (card: PatientCardId) => void;
 }
 
-/** Enough to fill a phone's screen from the first card. */
+/** Enough to fill a phone's screen. */
 const OPENING_CARDS = 2;
 
 export const CardList = memo(function List({
@@ -49,15 +49,19 @@ export const CardList = memo(function List({
   const [firstOpen] = useState(
     () => unansweredItems(getState().exam?.answers ?? {})[0],
   );
-  const resuming = firstOpen !== ITEM_CODES[0];
-  // A new exam shows its first screen at once, and draws the rest behind it.
-  const whole = useDeferredValue(true, resuming);
+  const position = firstOpen
+    ? ITEM_CODES.indexOf(firstOpen)
+    : ITEM_CODES.length;
+  // The screen that the exam opens on shows at once, and the rest is drawn behind it.
+  const drawn = useDeferredValue(Infinity, position + OPENING_CARDS);
+  const placed = useRef(position === 0);
 
-  useEffect(() => {
-    if (resuming) {
+  function goToWhereItStopped(): void {
+    if (!placed.current) {
+      placed.current = true;
       scroller.goTo(firstOpen ?? 'guidance', false);
     }
-  }, [firstOpen, resuming, scroller]);
+  }
 
   return (
     <ScrollView
@@ -71,6 +75,7 @@ export const CardList = memo(function List({
         ref={scroller.content}
         collapsable={false}
         style={[layout.column, styles.content]}
+        onLayout={goToWhereItStopped}
       >
         <View
           ref={scroller.refFor('top')}
@@ -84,7 +89,7 @@ export const CardList = memo(function List({
             paragraphs={[...generalRules, credit]}
           />
         </View>
-        {(whole ? items : items.slice(0, OPENING_CARDS)).map(item => (
+        {items.slice(0, drawn).map(item => (
           <Fragment key={item.code}>
             <ItemCard
               item={item}
@@ -97,7 +102,9 @@ export const CardList = memo(function List({
             )}
           </Fragment>
         ))}
-        {whole && <LiveGuidance stop={scroller.refFor('guidance')} />}
+        {drawn >= items.length && (
+          <LiveGuidance stop={scroller.refFor('guidance')} />
+        )}
       </View>
     </ScrollView>
   );

@@ -69,7 +69,7 @@ export function DeleteDialog({ deletion, onClose }: Props): ReactElement {
           ? words.deleteAllAgainBody
           : words.deleteBody(deletion.description)
       }
-      confirmLabel={words.delete}
+      confirmLabel={step === 'deleting' ? words.deleting : words.delete}
       swapSides={deletion === 'all'}
       onConfirm={whenIdle(erase)}
       onCancel={whenIdle(onClose)}

@@ -123,6 +123,7 @@ export const en = {
     damaged: 'Cannot be read',
     loadFailed: 'The history could not be read. Nothing has been deleted.',
     delete: 'Delete',
+    deleting: 'Deleting…',
     deleteLabel: (exam: string): string => `Delete: ${exam}`,
     deleteTitle: 'Delete this assessment?',
     deleteBody: (exam: string): string => `${exam}. This cannot be undone.`,

@@ -129,6 +129,7 @@ export const es: typeof en = {
     damaged: 'No se puede leer',
     loadFailed: 'No se pudo leer el historial. No se ha eliminado nada.',
     delete: 'Eliminar',
+    deleting: 'Eliminando…',
     deleteLabel: exam => `Eliminar: ${exam}`,
     deleteTitle: '¿Eliminar esta evaluación?',
     deleteBody: exam => `${exam}. No se puede deshacer.`,
