@@ -68,6 +68,19 @@ test('New, Finish and Share each act once when called twice', async () => {
   ]).toEqual([1, 1]);
 });
 
+test('a PDF that hangs or will not be deleted holds up neither the text nor a delete', async () => {
+  const app = launch(undefined, {
+    sharePdf: () => new Promise(() => {}),
+    deleteCachedPdfs: () => Promise.reject(new Error('EBUSY')),
+  });
+  const id = await finishExam(app, zerosBut());
+  app.actions.share('sharePdf', 'html');
+  expect([
+    await app.actions.share('shareByMessage', 'text'),
+    await app.actions.deleteExam(id),
+  ]).toEqual(['opened', true]);
+});
+
 test('a failed share changes nothing, and can be tried again', async () => {
   const sharePdf = jest
     .fn()

@@ -3,7 +3,7 @@ import { isKnownVersion } from '../content/bands';
 import type { Exam } from '../rules/exam';
 import { historyRowOf, newestFirst, type HistoryRow } from '../storage/Storage';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 
 export interface HistoryActions {
   openHistory(): Promise<void>;
@@ -72,13 +72,14 @@ export function createHistoryActions({
       onlyId !== undefined && id !== onlyId;
     return queue.run(async storage => {
       try {
-        await device.deleteCachedPdfs();
         await (onlyId === undefined
           ? storage.deleteAll()
           : storage.deleteExam(onlyId));
       } catch {
         return false;
       }
+      // A PDF that will not go now is tried again at the next launch.
+      await device.deleteCachedPdfs().catch(() => undefined);
       queue.forget(
         record => record !== 'settings' && record.endsWith(onlyId ?? ''),
       );

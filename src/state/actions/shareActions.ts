@@ -9,17 +9,14 @@ export interface ShareActions {
 }
 
 export function createShareActions({ device }: ActionContext): ShareActions {
-  let underWay: Promise<ShareResult> | null = null;
+  // The PDF library takes one job, and a second press must not open a second sheet.
+  // Each route has its own turn, so that a PDF that hangs cannot hold up the text.
+  const underWay: Partial<Record<ShareRoute, Promise<ShareResult>>> = {};
 
   return {
-    // One at a time: the PDF library takes one job, and a second press must not open a second sheet.
-    share(route, document) {
-      underWay ??= device[route](document)
+    share: (route, document) =>
+      (underWay[route] ??= device[route](document)
         .catch((): ShareResult => 'failed')
-        .finally(() => {
-          underWay = null;
-        });
-      return underWay;
-    },
+        .finally(() => delete underWay[route])),
   };
 }

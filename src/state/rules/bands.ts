@@ -1,12 +1,4 @@
-export const BAND_KEYS = [
-  'normal',
-  'mild',
-  'moderate',
-  'severe',
-  'very_severe',
-] as const;
-
-export type BandKey = (typeof BAND_KEYS)[number];
+export type BandKey = 'normal' | 'mild' | 'moderate' | 'severe' | 'very_severe';
 
 export function bandOf(total: number): BandKey {
   if (total >= 25) {

@@ -3,7 +3,7 @@ import { createMemoryStorage } from './memoryStorage';
 import type { Launch, Storage } from './Storage';
 
 /** How long a patient can be kept waiting before the exam runs in memory instead. */
-export const OPEN_TIMEOUT_MS = 5000;
+const OPEN_TIMEOUT_MS = 5000;
 
 export interface Connection {
   readonly storage: Storage;
