@@ -140,7 +140,7 @@ export const en = {
     title: 'Contraindications',
     threshold: 'Definition and threshold',
     guidelineClass: 'In the 2026 AHA/ASA guideline',
-    rationale: 'Why it excludes thrombolysis',
+    rationale: 'Why it weighs against thrombolysis',
     management: 'Management',
     alternatives: 'Alternatives',
   },

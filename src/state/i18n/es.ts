@@ -83,7 +83,7 @@ export const es: typeof en = {
     },
     guidance: 'Orientación',
     guidancePending:
-      'La orientación aparece aquí en cuanto la categoría es segura.',
+      'La orientación aparece aquí en cuanto la categoría es definitiva.',
     finish: 'Finalizar',
     restart: 'Reiniciar',
     restartTitle: '¿Reiniciar esta evaluación?',
@@ -147,7 +147,7 @@ export const es: typeof en = {
     title: 'Contraindicaciones',
     threshold: 'Definición y umbral',
     guidelineClass: 'En la guía AHA/ASA de 2026',
-    rationale: 'Por qué excluye la trombólisis',
+    rationale: 'Por qué desaconseja la trombólisis',
     management: 'Manejo',
     alternatives: 'Alternativas',
   },
