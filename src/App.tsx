@@ -1,9 +1,10 @@
 import { useEffect, useMemo, type ReactElement } from 'react';
 import {
+  AppState,
   KeyboardAvoidingView,
-  PixelRatio,
   StatusBar,
   useColorScheme,
+  useWindowDimensions,
 } from 'react-native';
 import {
   initialWindowMetrics,
@@ -38,17 +39,23 @@ export function App({ store }: { readonly store: AppStore }): ReactElement {
     state => state.settings?.language ?? store.deviceLanguage,
   );
   const dark = useColorScheme() === 'dark';
+  const { fontScale } = useWindowDimensions();
   const theme = useMemo(
     () => ({
       colours: PALETTES[dark ? 'dark' : 'light'],
       textScale: store.textScale,
-      textSize: store.textScale * PixelRatio.getFontScale(),
+      textSize: store.textScale * fontScale,
     }),
-    [dark, store],
+    [dark, fontScale, store],
   );
   useEffect(() => {
     Navigation.preload();
   }, []);
+  // Finish is often the last write. If it failed, coming back from freeing space retries it.
+  useEffect(() => {
+    const watching = AppState.addEventListener('change', store.actions.settled);
+    return () => watching.remove();
+  }, [store]);
 
   return (
     <StoreContext value={store}>

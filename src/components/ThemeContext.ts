@@ -27,6 +27,18 @@ export function useTheme(): Theme {
 
 type Styles = Record<string, ViewStyle | TextStyle | ImageStyle>;
 
+/** A page uses a few of a sheet's styles, and launch should not wait for the rest. */
+function createOnUse<Sheet extends Styles>(styles: Sheet): Sheet {
+  const sheet = {} as Sheet;
+  for (const [name, style] of Object.entries(styles)) {
+    let created: Styles[string] | undefined;
+    Object.defineProperty(sheet, name, {
+      get: () => (created ??= StyleSheet.create({ style }).style),
+    });
+  }
+  return sheet;
+}
+
 /** Returns a hook whose style sheet is built once for each theme. */
 export function themedStyles<const Sheet extends Styles>(
   build: (theme: Theme) => Sheet,
@@ -34,8 +46,7 @@ export function themedStyles<const Sheet extends Styles>(
   const sheets = new WeakMap<Theme, Sheet>();
   return function useStyles(): Sheet {
     const theme = useTheme();
-    const sheet =
-      sheets.get(theme) ?? (StyleSheet.create(build(theme)) as Sheet);
+    const sheet = sheets.get(theme) ?? createOnUse(build(theme));
     sheets.set(theme, sheet);
     return sheet;
   };

@@ -1,4 +1,5 @@
 const REPEAT_WINDOW_MS = 700;
+const BOUNCE_WINDOW_MS = 250;
 const SAME_SPOT_RADIUS = 28;
 
 /**
@@ -16,6 +17,12 @@ export interface Press {
 
 // Shared by every control: there is one thumb.
 let previous: Press | null = null;
+let windowMs = REPEAT_WINDOW_MS;
+
+/** The last press moved nothing, so a press just beside it is soon a correction, not a repeat. */
+export function allowCorrection(): void {
+  windowMs = BOUNCE_WINDOW_MS;
+}
 
 /** An ignored press does not extend the window, so steady tapping still gets through. */
 export function admitPress(press: Press, guard: RepeatGuard): boolean {
@@ -26,10 +33,11 @@ export function admitPress(press: Press, guard: RepeatGuard): boolean {
     previous !== null &&
     (guard === 'any' ||
       (guard === 'own' && previous.control === press.control)) &&
-    press.time - previous.time <= REPEAT_WINDOW_MS &&
+    press.time - previous.time <= windowMs &&
     Math.hypot(press.x - previous.x, press.y - previous.y) <= SAME_SPOT_RADIUS;
   if (!repeated) {
     previous = touched ? press : null;
+    windowMs = REPEAT_WINDOW_MS;
   }
   return !repeated;
 }

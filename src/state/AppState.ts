@@ -38,6 +38,8 @@ export interface ActionContext {
   /** Settles once the stored draft is in the state. */
   readonly loaded: Promise<unknown>;
   readonly queue: StorageQueue;
+  /** The database could not be opened, so whatever it holds is out of reach. */
+  readonly inMemory: () => boolean;
   readonly device: Device;
   readonly now: () => string;
   readonly newId: () => string;

@@ -25,7 +25,7 @@ export interface Actions
     ShareActions,
     Pick<Device, 'announce' | 'keepAwake'> {
   changeSettings(change: Settings): void;
-  /** Settles once every change so far has been saved, or has failed to be. */
+  /** Retries what is unsaved, and settles once every change so far is saved or has failed again. */
   settled(): Promise<void>;
 }
 
@@ -103,6 +103,7 @@ export function createAppStore({
     device,
     now,
     newId,
+    inMemory: () => openFault !== null,
   };
   return {
     ...store,

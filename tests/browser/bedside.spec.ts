@@ -106,6 +106,18 @@ test('the strip and the overview show all 15 answers', async ({ app }) => {
   await expect(app.id('overview-1a')).toHaveText('1a Level of consciousness1');
 });
 
+test('a changed answer can be corrected at once, just across the edge', async ({
+  app,
+}) => {
+  await app.begin({ '5L': 0 });
+  await app.tap('overview-open', 'overview-5L');
+  const { x, y } = await app.centreOf('option-5L-2');
+  await app.touch([{ x, y: y + 16 }], { start: 0 });
+  await app.expectHeader(2, 1);
+  await app.touch([{ x, y: y + 40 }], { start: 400 });
+  await app.expectHeader(3, 1);
+});
+
 test('Resume opens on the first unanswered card', async ({ app }) => {
   await app.begin(zerosWithout('8'));
   await app.tap('back', 'home-resume');

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { ScrollView, View } from 'react-native';
+import { AppState, ScrollView, View } from 'react-native';
 import { App } from '../../src/App';
+import { createMemoryStorage } from '../../src/state/storage/memoryStorage';
 import { launch, pause } from '../support/app';
 import { CODES } from '../support/scale';
 
@@ -12,8 +13,8 @@ jest.mock('react-native-safe-area-context', () => ({
 const press = id =>
   fireEvent.press(screen.getByTestId(id), { nativeEvent: {} });
 
-async function openExam(accessibility = {}) {
-  const app = launch(undefined, {
+async function openExam(accessibility = {}, openStorage = undefined) {
+  const app = launch(openStorage, {
     launchSettings: { disclaimerAccepted: true },
     watchAccessibility: listener => listener(accessibility),
   });
@@ -87,6 +88,20 @@ test.each([
   await press('option-1a-1');
   await act(() => pause(300));
   expect(ScrollView.prototype.scrollTo.mock.calls).toEqual(scrolls);
+});
+
+test('coming back to the app retries a write that failed', async () => {
+  const saveExam = jest
+    .fn()
+    .mockRejectedValueOnce(new Error('database or disk is full'))
+    .mockResolvedValue();
+  await openExam({}, async () => ({ ...createMemoryStorage(), saveExam }));
+  await screen.findByTestId('storage-banner');
+  const [, onChange] = AppState.addEventListener.mock.calls.findLast(
+    ([event]) => event === 'change',
+  );
+  await act(() => onChange('active'));
+  expect(screen.queryByTestId('storage-banner')).toBeNull();
 });
 
 test('the total is spoken after an answer, and the number left after an early Finish', async () => {

@@ -39,7 +39,7 @@ test.each([
     const app = await relaunch(() => openFile(file));
     await finishExam(app, zerosBut({ 9: 2 }), 'Bed 4');
     expect(await historyOf(app)).toEqual([['Bed 4', 2]]);
-    await app.actions.deleteAll();
+    expect(await app.actions.deleteAll()).toBe(false);
     expect(app.getState().storageFault).toBe(fault);
     closeConnections();
     expect(readFileSync(file).equals(before)).toBe(true);

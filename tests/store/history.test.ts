@@ -75,6 +75,7 @@ test('a PDF that hangs or will not be deleted holds up neither the text nor a de
   });
   const id = await finishExam(app, zerosBut());
   app.actions.share('sharePdf', 'html');
+  expect(await app.actions.share('sharePdf', 'another exam')).toBe('failed');
   expect([
     await app.actions.share('shareByMessage', 'text'),
     await app.actions.deleteExam(id),

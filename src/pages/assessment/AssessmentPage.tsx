@@ -1,8 +1,9 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { ActionsLayout } from '../../components/ActionsLayout';
+import { Notice } from '../../components/Notice';
 import type { PatientCardId } from '../../state/content/patientCards';
-import { useAppStore, useWords } from '../../state/hooks';
+import { useApp, useAppStore, useWords } from '../../state/hooks';
 import type { ItemCode } from '../../state/rules/items';
 import { ConfirmDialog } from '../ConfirmDialog';
 import type { PageProps } from '../routes';
@@ -19,6 +20,8 @@ export function AssessmentPage({
 }: PageProps<'Assessment'>): ReactElement {
   const words = useWords().exam;
   const { actions, getState } = useAppStore();
+  const { draftDamaged } = useWords().home;
+  const damaged = useApp(state => state.draftDamaged);
   const scroller = useCardScroller();
   const guide = useGuide(scroller);
   const [sheet, setSheet] = useState<'overview' | 'restart' | null>(null);
@@ -57,6 +60,7 @@ export function AssessmentPage({
   return (
     <>
       <ExamHeader onOpenOverview={() => openSheet('overview')} />
+      {damaged && <Notice tone="danger" role="alert" text={draftDamaged} />}
       <ActionsLayout
         actions={
           <ExamButtons

@@ -1,5 +1,6 @@
 import { useEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
+import { allowCorrection } from '../../components/repeatedPress';
 import type { AnswerEdit } from '../../state/actions/examActions';
 import { useAppStore } from '../../state/hooks';
 import {
@@ -60,6 +61,9 @@ export function useGuide(scroller: CardScroller): Guide {
         Keyboard.dismiss();
         if (edit.type === 'clear') {
           passed.delete(edit.code);
+        }
+        if (edit.type === 'score' && passed.has(edit.code)) {
+          allowCorrection();
         }
         moveOn(edit.code);
       },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Dialog } from '../../components/Dialog';
+
 import { useActions, useWords } from '../../state/hooks';
 import { ConfirmDialog } from '../ConfirmDialog';
 
@@ -13,7 +13,7 @@ interface Props {
 
 /** Stays up until storage answers, so that no exam can be started under a Delete all. */
 export function DeleteDialog({ deletion, onClose }: Props): ReactElement {
-  const { history: words, close } = useWords();
+  const { history: words, tryAgain } = useWords();
   const actions = useActions();
   const [step, setStep] = useState<'first' | 'last' | 'deleting' | 'failed'>(
     deletion === 'all' ? 'first' : 'last',
@@ -32,47 +32,40 @@ export function DeleteDialog({ deletion, onClose }: Props): ReactElement {
     }
   }
 
-  if (step === 'failed') {
-    const choice = {
-      testID: 'dialog-cancel',
-      label: close,
-      kind: 'secondary',
-      onPress: onClose,
-    } as const;
-    return (
-      <Dialog
-        title={words.deleteFailedTitle}
-        body={words.deleteFailed}
-        choices={[choice]}
-        onDismiss={onClose}
-      />
-    );
-  }
-  if (step === 'first') {
-    return (
-      <ConfirmDialog
-        title={words.deleteAllTitle}
-        body={words.deleteAllBody}
-        confirmLabel={words.deleteAll}
-        onConfirm={() => setStep('last')}
-        onCancel={onClose}
-      />
-    );
-  }
-  const whenIdle = (act: () => unknown) => (): unknown =>
-    step === 'last' && act();
+  const texts = {
+    first: {
+      title: words.deleteAllTitle,
+      body: words.deleteAllBody,
+      confirmLabel: words.deleteAll,
+    },
+    last:
+      deletion === 'all'
+        ? {
+            title: words.deleteAllAgainTitle,
+            body: words.deleteAllAgainBody,
+            confirmLabel: words.delete,
+          }
+        : {
+            title: words.deleteTitle,
+            body: words.deleteBody(deletion.description),
+            confirmLabel: words.delete,
+          },
+    failed: {
+      title: words.deleteFailedTitle,
+      body: words.deleteFailed,
+      confirmLabel: tryAgain,
+    },
+  };
+  const busy = step === 'deleting';
+  // One dialog for every step: iOS may refuse to present a modal while it dismisses another.
   return (
     <ConfirmDialog
-      title={deletion === 'all' ? words.deleteAllAgainTitle : words.deleteTitle}
-      body={
-        deletion === 'all'
-          ? words.deleteAllAgainBody
-          : words.deleteBody(deletion.description)
-      }
-      confirmLabel={step === 'deleting' ? words.deleting : words.delete}
-      swapSides={deletion === 'all'}
-      onConfirm={whenIdle(erase)}
-      onCancel={whenIdle(onClose)}
+      {...(busy
+        ? { ...texts.last, confirmLabel: words.deleting }
+        : texts[step])}
+      swapSides={deletion === 'all' && step !== 'first'}
+      onConfirm={() => (step === 'first' ? setStep('last') : busy || erase())}
+      onCancel={() => busy || onClose()}
     />
   );
 }

@@ -12,7 +12,7 @@ import { layout } from '../../components/layout';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { SPACE } from '../../components/theme';
-import type { HistoryRow } from '../../state/AppState';
+import { draftOf, type HistoryRow } from '../../state/AppState';
 import { useActions, useApp, useWords } from '../../state/hooks';
 import { NewAssessmentButton } from '../NewAssessmentButton';
 import type { PageProps } from '../routes';
@@ -31,6 +31,7 @@ export function HistoryPage({
     ({ id }: HistoryRow) => navigation.navigate('Result', { examId: id }),
     [navigation],
   );
+  const hasDraft = useApp(state => draftOf(state) !== null);
   const empty = rows.length === 0 && status === 'complete';
 
   useLayoutEffect(() => {
@@ -71,15 +72,14 @@ export function HistoryPage({
       )}
       {status !== 'failed' && (
         <Footer>
-          {empty ? (
-            <NewAssessmentButton testID="history-new" kind="primary" />
-          ) : (
+          {(!empty || hasDraft) && (
             <Button
               testID="history-delete-all"
               label={words.history.deleteAll}
               onPress={() => setDeletion('all')}
             />
           )}
+          {empty && <NewAssessmentButton testID="history-new" kind="primary" />}
         </Footer>
       )}
       {deletion && (

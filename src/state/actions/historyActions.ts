@@ -20,6 +20,7 @@ export function createHistoryActions({
   set,
   queue,
   device,
+  inMemory,
 }: ActionContext): HistoryActions {
   /** Adds the exams finished since launch that belong among these rows but were not saved. */
   function withUnsaved(
@@ -112,6 +113,7 @@ export function createHistoryActions({
       return exam && isKnownVersion(exam.contentVersion) ? exam : null;
     },
     deleteExam: id => erase(id),
-    deleteAll: () => erase(),
+    // Emptying memory would look like success, with every stored exam still there.
+    deleteAll: async () => !inMemory() && erase(),
   };
 }

@@ -11,12 +11,23 @@ export interface ShareActions {
 export function createShareActions({ device }: ActionContext): ShareActions {
   // The PDF library takes one job, and a second press must not open a second sheet.
   // Each route has its own turn, so that a PDF that hangs cannot hold up the text.
-  const underWay: Partial<Record<ShareRoute, Promise<ShareResult>>> = {};
+  const underWay = new Map<
+    ShareRoute,
+    { document: string; result: Promise<ShareResult> }
+  >();
 
   return {
-    share: (route, document) =>
-      (underWay[route] ??= device[route](document)
+    async share(route, document) {
+      const earlier = underWay.get(route);
+      if (earlier) {
+        // Another exam's share must never pass for this one's.
+        return earlier.document === document ? earlier.result : 'failed';
+      }
+      const result = device[route](document)
         .catch((): ShareResult => 'failed')
-        .finally(() => delete underWay[route])),
+        .finally(() => underWay.delete(route));
+      underWay.set(route, { document, result });
+      return result;
+    },
   };
 }

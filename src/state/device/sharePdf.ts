@@ -6,9 +6,12 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
+import { withTimeout } from '../withTimeout';
 import type { ShareOutcome } from './Device';
 
 const FILE_NAME = 'stroke-scale-assessment';
+// On iOS the library never answers if its web view fails.
+const RENDER_TIMEOUT_MS = 30000;
 // In points. Only iOS reads the padding and colour, and its default paper is beige.
 const A4_PAGE = { width: 595, height: 842, padding: 34, bgColor: '#FFFFFF' };
 
@@ -25,11 +28,11 @@ export async function deleteCachedPdfs(): Promise<void> {
 /** The file outlives the call, because on Android the receiver may not have read it yet. */
 export async function sharePdf(html: string): Promise<ShareOutcome> {
   await deleteCachedPdfs();
-  const { filePath } = await generatePDF({
-    html,
-    fileName: FILE_NAME,
-    ...A4_PAGE,
-  });
+  const { filePath } = await withTimeout(
+    generatePDF({ html, fileName: FILE_NAME, ...A4_PAGE }),
+    RENDER_TIMEOUT_MS,
+    'The PDF took too long',
+  );
   // Rejects if there is no file: on iOS the library does not notice a failed write.
   await stat(filePath);
   await Share.open({

@@ -1,3 +1,4 @@
+import { withTimeout } from '../withTimeout';
 import { faultOf, TOO_SLOW, type StorageFault } from './faults';
 import { createMemoryStorage } from './memoryStorage';
 import type { Launch, Storage } from './Storage';
@@ -24,17 +25,13 @@ export async function connect(
     launch: await storage.load(),
     fault,
   });
-  let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    return await Promise.race([
+    return await withTimeout(
       open().then(storage => load(storage, null)),
-      new Promise<never>((_resolve, reject) => {
-        timer = setTimeout(() => reject(new Error(TOO_SLOW)), OPEN_TIMEOUT_MS);
-      }),
-    ]);
+      OPEN_TIMEOUT_MS,
+      TOO_SLOW,
+    );
   } catch (error) {
     return load(createMemoryStorage(), faultOf(error));
-  } finally {
-    clearTimeout(timer);
   }
 }
