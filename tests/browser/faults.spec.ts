@@ -46,7 +46,7 @@ test('reloading again and again, without a pause, keeps the exam', async ({
 }) => {
   await app.begin({ '5L': 3 }, 'Bed 4');
   for (const delay of [0, 30, 60, 100, 150, 200, 300]) {
-    await page.reload({ waitUntil: 'commit' });
+    await page.reload();
     await page.waitForTimeout(delay);
   }
   await expect(app.id('home-resume')).toContainText('Bed 4scored 1/15Total 3');
