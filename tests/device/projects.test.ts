@@ -70,6 +70,39 @@ test('both platforms declare sms', () => {
   );
 });
 
+test('both platforms declare English and Spanish, and no other language', () => {
+  expect(read('android/app/build.gradle')).toContain(
+    'localeFilters.addAll(["en", "es"])',
+  );
+  expect(plist).toContain(
+    '<key>CFBundleLocalizations</key> <array> <string>en</string> <string>es</string> </array>',
+  );
+});
+
+test('phones and tablets turn every way', () => {
+  expect(manifest).not.toContain('screenOrientation');
+  expect(
+    captures(plist, /<string>UIInterfaceOrientation(\w+)</g).sort(),
+  ).toEqual(
+    [
+      'LandscapeLeft',
+      'LandscapeRight',
+      'Portrait',
+      'PortraitUpsideDown',
+    ].flatMap(way => [way, way]),
+  );
+});
+
+test('iOS declares no tracking and no collected data, and shows no files to other apps', () => {
+  expect(read('ios/StrokeScale/PrivacyInfo.xcprivacy')).toContain(
+    '<key>NSPrivacyCollectedDataTypes</key> <array/> <key>NSPrivacyTracking</key> <false/>',
+  );
+  expect(plist).not.toContain('UIFileSharingEnabled');
+  expect(captures(plist, /<key>(\w+)UsageDescription</g)).toEqual([
+    'NSPhotoLibrary',
+  ]);
+});
+
 test.each(Object.values(FONT))('the font %s ships on both platforms', font => {
   expect(existsSync(join(ROOT, `assets/bundled/fonts/${font}.ttf`))).toBe(true);
   expect(read('android/app/build.gradle')).toContain('assets/bundled');
