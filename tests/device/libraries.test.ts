@@ -21,6 +21,7 @@ describe.each([
     );
   });
   afterEach(() => {
+    jest.useRealTimers();
     expect(logs.flatMap(log => log.mock.calls)).toEqual([]);
   });
 
@@ -99,6 +100,57 @@ describe.each([
     expect(phone.shareFile).not.toHaveBeenCalled();
   });
 
+  test.each(['readDir', 'unlink'])(
+    'when %s fails, no second PDF joins the earlier one',
+    async call => {
+      await phone.device.sharePdf('<p>first</p>');
+      phone.fs[call].mockRejectedValue(new Error('EIO'));
+      await expect(phone.device.sharePdf('<p>second</p>')).rejects.toThrow(
+        'EIO',
+      );
+      expect(phone.generatePDF).toHaveBeenCalledTimes(1);
+      expect(phone.shareFile).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  test('a PDF that never comes is a failure after 30 seconds', async () => {
+    jest.useFakeTimers();
+    phone.generatePDF.mockReturnValue(new Promise(() => {}));
+    const failed = jest.fn();
+    phone.device.sharePdf('<p></p>').catch(failed);
+    await jest.advanceTimersByTimeAsync(29999);
+    expect(failed).not.toHaveBeenCalled();
+    await jest.advanceTimersByTimeAsync(1);
+    expect(failed).toHaveBeenCalled();
+    expect(phone.shareFile).not.toHaveBeenCalled();
+  });
+
+  test('a PDF whose sheet fails is a failure, and the next launch can delete it', async () => {
+    phone.shareFile.mockRejectedValue(new Error('not_available'));
+    await expect(phone.device.sharePdf('<p></p>')).rejects.toThrow(
+      'not_available',
+    );
+    expect(phone.files.size).toBe(1);
+    const relaunched = loadPhone(platform);
+    phone.files.forEach(file => relaunched.files.add(file));
+    await relaunched.device.deleteCachedPdfs();
+    expect([...relaunched.files]).toEqual([]);
+  });
+
+  test('a cancelled PDF sheet is no error', async () => {
+    phone.shareFile.mockResolvedValue({
+      success: false,
+      dismissedAction: true,
+    });
+    expect(await phone.device.sharePdf('<p></p>')).toBe('opened');
+  });
+
+  test('the screen may lock again once keep-awake is turned off', () => {
+    phone.device.keepAwake(false);
+    expect(phone.keepAwake.deactivateKeepAwake).toHaveBeenCalledTimes(1);
+    expect(phone.keepAwake.activateKeepAwake).not.toHaveBeenCalled();
+  });
+
   test('the database opens in its folder, and stores an exam', async () => {
     const database = databaseOn(connectTo(newFile()));
     phone.openAsync.mockResolvedValue({
@@ -136,6 +188,21 @@ test('on Android, text with an ampersand goes to the sheet, where nothing cuts i
     phone.Linking.openURL.mock.calls,
     phone.Share.share.mock.calls,
   ]).toEqual([[], [[{ message: 'Tag: A&E' }]]]);
+});
+
+test('on iOS, an ampersand is encoded with the rest of the link', async () => {
+  const phone = loadPhone('ios');
+  await phone.device.shareByMessage('A&E #4\n50% 🚑');
+  expect(phone.Linking.openURL.mock.calls).toEqual([
+    ['sms:&body=A%26E%20%234%0A50%25%20%F0%9F%9A%91'],
+  ]);
+});
+
+test('on iOS, no database opens in a folder that could not be kept out of backups', async () => {
+  const phone = loadPhone('ios');
+  phone.fs.mkdir.mockRejectedValue(new Error('EPERM'));
+  await expect(phone.openStorage()).rejects.toThrow('EPERM');
+  expect(phone.openAsync).not.toHaveBeenCalled();
 });
 
 test('on iOS, the database folder is kept out of backups', async () => {

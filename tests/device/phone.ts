@@ -1,3 +1,5 @@
+import { basename, dirname, resolve } from 'node:path/posix';
+
 // Stand-ins for the native libraries, written from their source. They show what the app asks
 // of each library, and how it takes the answer; only a phone shows that the library obeys.
 const TEMPORARY = { ios: '/sandbox/tmp/', android: '/data/user/0/app/cache' };
@@ -22,9 +24,12 @@ export function loadPhone(platform) {
       TemporaryDirectoryPath: TEMPORARY[platform],
       LibraryDirectoryPath: '/sandbox/Library',
       mkdir: jest.fn(async () => {}),
-      readDir: async () =>
-        [...files].map(path => ({ path, name: path.split('/').at(-1) })),
-      unlink: async path => files.delete(path),
+      readDir: jest.fn(async folder =>
+        [...files]
+          .filter(path => dirname(path) === resolve(folder))
+          .map(path => ({ path, name: basename(path) })),
+      ),
+      unlink: jest.fn(async path => files.delete(path)),
       stat: async path =>
         files.has(path) ? { path } : Promise.reject(new Error('ENOENT')),
     },
